@@ -1,0 +1,3 @@
+export interface ChatEvents {
+  message: { id: string };
+}

@@ -1,0 +1,4 @@
+export interface MeetupEvents {
+  meetup: { id: string };
+  rsvp: { id: string };
+}

@@ -1,0 +1,1 @@
+export type ReportSubject = 'member' | 'post' | 'message' | 'show';

@@ -1,0 +1,3 @@
+export interface PulseEvents {
+  post: { id: string };
+}

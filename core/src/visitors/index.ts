@@ -1,0 +1,3 @@
+export interface VisitorEvents {
+  visitor: { id: string };
+}

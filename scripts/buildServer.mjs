@@ -1,0 +1,16 @@
+/** Bundles the server with `core`. The published package's dependencies stay outside the bundle. */
+import { build } from 'esbuild';
+import fs from 'node:fs';
+
+const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+
+await build({
+  entryPoints: ['server/src/cli.ts'],
+  outfile: 'server/dist/cli.js',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  banner: { js: '#!/usr/bin/env node' },
+});

@@ -1,0 +1,58 @@
+/** The npm commands. Each installs and builds what it needs first. */
+import os from 'node:os';
+import { buildServer, buildWeb, install, run } from './steps.mjs';
+
+const [task, ...args] = process.argv.slice(2);
+
+const build = () => Promise.all([buildServer(), buildWeb()]);
+
+/** Runs the built command in this process, so that signals reach it. */
+async function cli(...words) {
+  process.argv = [process.argv[0], 'music-social', ...words];
+  await import('../server/dist/cli.js');
+}
+
+/** The address at which a phone on the same network reaches this machine. */
+function localOrigin() {
+  const card = Object.values(os.networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return `http://${card?.address ?? 'localhost'}:${process.env.PORT ?? 4000}`;
+}
+
+const TASKS = {
+  build,
+  async start() {
+    await build();
+    await cli('serve');
+  },
+  async demo() {
+    await build();
+    await cli('demo');
+  },
+  async cli() {
+    await (args[0] === 'serve' ? build() : buildServer());
+    // npm runs scripts from the root; file names are meant from where the command was typed.
+    process.chdir(process.env.INIT_CWD ?? '.');
+    await cli(...args);
+  },
+  async phone() {
+    const [platform] = args;
+    if (platform !== 'ios' && platform !== 'android') {
+      console.error('Usage: npm run phone -- ios|android');
+      process.exit(1);
+    }
+    process.env.PUBLIC_URL ??= localOrigin();
+    process.env.HOST ??= '0.0.0.0';
+    await TASKS.start();
+    await run(`expo run:${platform} --device`, { cwd: 'mobile' });
+  },
+  async test() {
+    await build();
+    for (const script of ['lint', 'types', 'test:api', 'test:app', 'test:browser'])
+      await run(`npm run ${script}`);
+  },
+};
+
+await install();
+await TASKS[task]();

@@ -1,0 +1,27 @@
+import { Command } from 'commander';
+import { addBackupCommands } from './commands/backup';
+import { addDemoCommands } from './commands/demo';
+import { addImportCommands } from './commands/import';
+import { addReportsCommands } from './commands/reports';
+import { addServeCommand } from './commands/serve';
+import { OperatorError } from './operatorError';
+import { VERSION } from './version';
+
+const program = new Command('music-social')
+  .version(VERSION)
+  .description('Settings come from the environment.');
+for (const add of [
+  addServeCommand,
+  addImportCommands,
+  addBackupCommands,
+  addReportsCommands,
+  addDemoCommands,
+])
+  add(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,78 @@
+import { HOUR, id, MAX_PHOTO_BYTES, noContent } from '@music-social/core';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import type { Db } from '../../db/database';
+import { invalidField, notFound } from '../../http/errors';
+import { spend } from '../../http/rateLimit';
+import type { Routes } from '../../http/routes';
+import { toProfilePhoto } from './reencode';
+
+const UPLOADS = { name: 'photos', max: 60, per: HOUR };
+
+const showOnProfile = (db: Db, userId: string, photoId: string | null) =>
+  db.updateTable('users').set({ photo_id: photoId }).where('id', '=', userId).execute();
+
+export const photoRoutes: Routes = async (app, { db, clock }) => {
+  await app.register(import('@fastify/multipart'), {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+  });
+
+  app.put(
+    '/me/photo',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Upload your photo as a multipart file',
+        consumes: ['multipart/form-data'],
+        response: { 200: z.object({ photoUrl: z.string() }) },
+      },
+    },
+    async (request) => {
+      const { userId } = request.session;
+      await spend(db, clock.now(), UPLOADS, userId);
+      const upload = request.isMultipart() && (await request.file().catch(() => undefined));
+      if (!upload) throw invalidField('photo', 'Send the photo as a multipart file.');
+      const photo = { id: randomUUID(), jpeg: await toProfilePhoto(upload) };
+      return db.transaction().execute(async (trx) => {
+        await showOnProfile(trx, userId, photo.id);
+        return trx
+          .insertInto('photos')
+          .values({ ...photo, account_id: userId })
+          .onConflict((conflict) => conflict.column('account_id').doUpdateSet(photo))
+          .returning(sql<string>`photo_url(id)`.as('photoUrl'))
+          .executeTakeFirstOrThrow();
+      });
+    },
+  );
+
+  app.delete(
+    '/me/photo',
+    { config: { access: 'account' }, schema: { summary: 'Remove your photo', response: { 204: noContent } } },
+    async ({ session: { userId } }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        await showOnProfile(trx, userId, null);
+        await trx.deleteFrom('photos').where('account_id', '=', userId).execute();
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/photos/:id.jpg',
+    { config: { access: 'public' }, schema: { summary: 'A profile photo', params: z.object({ id }) } },
+    async ({ params }, reply) => {
+      const photo = await db
+        .selectFrom('photos')
+        .select('jpeg')
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      if (!photo) throw notFound('photo');
+      // Private, so that no shared cache outlives a deleted account.
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=31536000, immutable')
+        .send(photo.jpeg);
+    },
+  );
+};

@@ -1,0 +1,32 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { sendNotice } from '../pages/render';
+import { Refusal } from './errors';
+
+function describe(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const fields: Record<string, string> = {};
+    for (const { instancePath, message = 'Check this field.' } of error.validation) {
+      fields[instancePath.split('/')[1] || (error.validationContext ?? 'body')] ??= message;
+    }
+    return new Refusal(400, 'invalid_input', Object.values(fields)[0] ?? 'Check what you entered.', {
+      fields,
+    });
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refusal(413, 'too_large', 'That is too large to send.');
+  if (status < 500) return new Refusal(status, 'bad_request', error.message);
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
+/** The one place where a failure becomes a reply. It keeps the detail of a 5xx for the log. */
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = describe(error);
+  if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
+  if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
+  reply.code(refusal.status);
+  if (request.routeOptions?.config.page) return sendNotice(reply, "That didn't work", refusal.message);
+  return reply
+    .type('application/json')
+    .send({ error: refusal.code, message: refusal.message, ...refusal.extra });
+}

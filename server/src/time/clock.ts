@@ -1,0 +1,8 @@
+/** All time comes from here, never from SQL's now(), so that tests can move it. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const later = (from: Date, milliseconds: number) => new Date(from.getTime() + milliseconds);

@@ -1,0 +1,28 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, test, vi } from 'vitest';
+import { readConfig } from '../src/config';
+import { openEmbedded } from '../src/db/embedded';
+
+const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'embedded-'));
+afterAll(() => fs.rmSync(folder, { recursive: true }));
+
+test('every commit reaches the disk, and a second process is refused', { timeout: 120_000 }, async () => {
+  const { pglite, close } = await openEmbedded(folder);
+  await pglite.exec('create table rows (n integer)');
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  for (let n = 0; n < 20; n++) await pglite.query('insert into rows values ($1)', [n]);
+  expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
+  await expect(openEmbedded(folder)).rejects.toThrow(/in use by another process/);
+  await close();
+});
+
+test.each([
+  [{ PORT: 'many' }, /PORT/],
+  [{ PUBLIC_URL: 'example.com' }, /PUBLIC_URL/],
+  [{ PUBLIC_URL: 'http://example.com/app' }, /no path/],
+  [{ PUBLIC_URL: 'https://example.com' }, /SMTP_URL: is required/],
+])('%o stops the server at boot', (settings, message) => {
+  expect(() => readConfig(settings)).toThrow(message);
+});

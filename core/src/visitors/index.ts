@@ -1,3 +1,1 @@
-export interface VisitorEvents {
-  visitor: { id: string };
-}
+export * from './schemas';

@@ -3,6 +3,7 @@ export * from './brand';
 export * from './chat';
 export * from './cities';
 export * from './connect';
+export * from './devices';
 export * from './events';
 export * from './fold';
 export * from './geo';

@@ -1,3 +1,4 @@
+import type { AccountTables } from '../features/account/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { ChatTables } from '../features/chat/tables';
 import type { ConnectionTables } from '../features/connections/tables';
@@ -10,6 +11,7 @@ import type { VisitorTables } from '../features/visitors/tables';
 
 export type Tables = AuthTables &
   ProfileTables &
+  AccountTables &
   ShowTables &
   ConnectionTables &
   VisitorTables &

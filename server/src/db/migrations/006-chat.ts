@@ -1,1 +1,28 @@
-export const chat = /* sql */ `select`;
+export const chat = /* sql */ `
+-- A thread's counter. It outlives the messages, so a pair who reconnect never reuse a number.
+create table chats (
+  connection_id uuid primary key references connections on delete cascade,
+  last_seq integer not null,
+  last_sent_at timestamptz(3) not null
+);
+
+create table messages (
+  id uuid primary key,
+  connection_id uuid not null references connections on delete cascade,
+  seq integer not null,
+  sender_id uuid references users on delete set null,
+  body text not null,
+  sent_at timestamptz(3) not null,
+  read_at timestamptz(3),
+  unique (connection_id, seq)
+);
+create index on messages (sender_id);
+create index on messages (connection_id, sender_id) where read_at is null;
+
+create table device_tokens (
+  session_id uuid primary key references sessions on delete cascade,
+  push_token text not null,
+  platform text not null check (platform in ('ios', 'android', 'web'))
+);
+create index on device_tokens using hash (push_token);
+`;

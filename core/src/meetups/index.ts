@@ -1,4 +1,2 @@
-export interface MeetupEvents {
-  meetup: { id: string };
-  rsvp: { id: string };
-}
+export * from './form';
+export * from './schemas';

@@ -1,1 +1,5 @@
+export * from './defaultShow';
+export * from './links';
+export * from './notes';
 export * from './schemas';
+export * from './token';

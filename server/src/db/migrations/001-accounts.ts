@@ -25,6 +25,8 @@ create table users (
   -- The same artists, folded, in the same order.
   artist_keys text[] not null,
   listed_at_shows boolean,
+  -- Goes into connect tokens, and up with each removal, to tell the codes before one from those after.
+  code_edition integer not null default 0,
   notify_messages boolean not null default true,
   notify_connections boolean not null default true,
   notify_invitations boolean not null default true,

@@ -1,4 +1,7 @@
-export const connections = /* sql */ `
+import { connecting } from './003-connections/connecting';
+import { edgeUpkeep } from './003-connections/edgeUpkeep';
+
+const tables = /* sql */ `
 -- A side is null once that person has deleted their account; the other keeps the chat.
 create table connections (
   id uuid primary key default gen_random_uuid(),
@@ -16,18 +19,44 @@ create table edges (
   member_id uuid not null references users on delete cascade,
   peer_id uuid not null references users on delete cascade,
   connection_id uuid not null references connections on delete cascade,
+  -- The peer scanned the member, who has not yet seen the notice.
+  unseen boolean not null default false,
+  -- Triggers keep these three, so that the People list reads one page and no more.
+  shared_artist_count integer not null default 0,
+  last_met_at timestamptz(3) not null default 'epoch',
+  last_show_id uuid,
   primary key (member_id, peer_id)
 );
 create index on edges (connection_id);
 create index on edges (peer_id);
+create index on edges (member_id, last_met_at, connection_id);
 
+-- Its ID is the scan's. It outlives a removal, so that a retried scan cannot bring the connection back.
 create table meetings (
   id uuid primary key,
-  connection_id uuid not null references connections on delete cascade,
+  connection_id uuid references connections on delete set null,
   show_id uuid references shows on delete set null,
-  met_at timestamptz(3) not null
+  met_at timestamptz(3) not null,
+  scanner_id uuid references users on delete set null,
+  owner_id uuid references users on delete set null,
+  began_connection boolean not null default false,
+  -- Who chose the show, and their status there until then, so that a correction can undo it.
+  chooser_id uuid,
+  status_before text
 );
 create index on meetings (connection_id);
+create index on meetings (show_id);
+create index on meetings (scanner_id);
+create index on meetings (owner_id);
+
+-- Keyed by people and not by connection, so that a note comes back when a pair reconnects.
+create table notes (
+  author_id uuid not null references users on delete cascade,
+  about_id uuid not null references users on delete cascade,
+  text text not null,
+  primary key (author_id, about_id)
+);
+create index on notes (about_id);
 
 create table blocks (
   blocker_id uuid not null references users on delete cascade,
@@ -37,7 +66,44 @@ create table blocks (
 );
 create index on blocks (blocked_id);
 
+-- Kept until the pair reconnects.
+create table removals (
+  remover_id uuid not null references users on delete cascade,
+  removed_id uuid not null references users on delete cascade,
+  connection_id uuid not null,
+  removed_at timestamptz(3) not null,
+  -- The edition of the remover's codes from then on.
+  code_edition integer not null,
+  primary key (remover_id, removed_id)
+);
+create index on removals (removed_id);
+create index on removals (connection_id);
+
+create table missed_scans (
+  id uuid primary key,
+  scanner_id uuid not null references users on delete cascade,
+  owner_id uuid not null references users on delete cascade,
+  show_id uuid references shows on delete set null,
+  note text,
+  scanned_at timestamptz(3) not null,
+  code_edition integer not null default 0,
+  lapses_at timestamptz(3) not null,
+  unique (scanner_id, owner_id, scanned_at)
+);
+create index on missed_scans (owner_id);
+
+-- Every tag ID ever linked, so that a lost tag never leads to a stranger.
+create table tags (
+  id text primary key,
+  owner_id uuid references users on delete set null,
+  state text not null check (state in ('active', 'paused', 'unlinked'))
+);
+create index on tags (owner_id);
+create unique index on tags (owner_id) where state <> 'unlinked';
+
 -- For people who may be strangers, such as a show's attendees. Between connections, edges already answers.
 create function blocked_pair(one uuid, other uuid) returns boolean language sql stable
   return exists (select from blocks where (blocker_id, blocked_id) in ((one, other), (other, one)));
 `;
+
+export const connections = tables + edgeUpkeep + connecting;

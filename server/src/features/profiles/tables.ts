@@ -13,6 +13,7 @@ export interface ProfileTables {
     favourite_artists: string[];
     artist_keys: string[];
     listed_at_shows: boolean | null;
+    code_edition: Generated<number>;
     notify_messages: Generated<boolean>;
     notify_connections: Generated<boolean>;
     notify_invitations: Generated<boolean>;

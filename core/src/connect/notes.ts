@@ -1,0 +1,13 @@
+import { countCharacters } from '../text';
+
+export const MAX_NOTE_LENGTH = 1000;
+
+/** A later meeting's note goes below the earlier one. The same words sent again are not repeated. */
+export function joinNotes(earlier?: string | null, later?: string | null): string | null {
+  if (!earlier || !later) return earlier || later || null;
+  return `\n\n${earlier}`.endsWith(`\n\n${later}`) ? earlier : `${earlier}\n\n${later}`;
+}
+
+/** Joined notes can pass the limit, and editing them must not force a cut. */
+export const noteLimit = (current?: string | null) =>
+  Math.max(MAX_NOTE_LENGTH, countCharacters(current ?? ''));

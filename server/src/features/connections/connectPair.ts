@@ -1,0 +1,72 @@
+import type { Connection, TokenClaims } from '@music-social/core';
+import { randomUUID } from 'node:crypto';
+import { prepared } from '../../db/prepared';
+import { idInUse } from '../../http/errors';
+import type { Services } from '../../services';
+
+export interface NewMeeting {
+  /** Given again, it returns the first result and changes nothing. */
+  id?: string;
+  scannerId: string;
+  ownerId: string;
+  method: Connection['method'];
+  showId?: string | null;
+  /** Who chose the show, and so is marked as being there. Nobody, unless given. */
+  chooserId?: string;
+  scannerNote?: string | null;
+  ownerNote?: string | null;
+  metAt?: Date;
+  /** The token that was scanned. Without one, a person whom the owner removed is refused. */
+  claims?: Pick<TokenClaims, 'issuedAt' | 'edition'>;
+}
+
+export interface Connected {
+  created: boolean;
+  /** As the scanner sees it. */
+  connection: Connection;
+}
+
+/** The second of the two statements behind POST /connections. */
+export const recordMeeting = prepared<
+  {
+    outcome: 'created' | 'existing' | 'refused' | 'id_in_use';
+    scanner_view: Connection | null;
+    owner_view: Connection | null;
+  },
+  (string | number | Date | null | undefined)[]
+>('record-meeting', 'select * from connect_pair($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)');
+
+/**
+ * Connects two members, or adds a meeting to their connection, and tells both. Resolves to undefined when
+ * a block or removal stands between them. It is its own transaction, so call it outside one.
+ */
+export async function connectPair(
+  { pool, clock, events }: Services,
+  meeting: NewMeeting,
+): Promise<Connected | undefined> {
+  const { scannerId, ownerId, claims } = meeting;
+  const now = clock.now();
+  const [result] = await recordMeeting(
+    pool,
+    meeting.id ?? randomUUID(),
+    scannerId,
+    ownerId,
+    meeting.method,
+    meeting.showId,
+    meeting.chooserId,
+    meeting.scannerNote,
+    meeting.ownerNote,
+    meeting.metAt ?? now,
+    claims?.issuedAt,
+    claims?.edition,
+    now,
+  );
+  if (result?.outcome === 'id_in_use') throw idInUse();
+  if (!result?.scanner_view) return undefined;
+  // A repeat has no owner's view, because it changed nothing.
+  if (result.owner_view) {
+    events.publish([ownerId], 'connection', result.owner_view);
+    events.publish([scannerId], 'connection', result.scanner_view);
+  }
+  return { created: result.outcome === 'created', connection: result.scanner_view };
+}

@@ -2,6 +2,8 @@
 import type { Db } from '../../db/database';
 import { notFound } from '../../http/errors';
 import type { Services } from '../../services';
+import { deleteChat } from '../chat/queries';
+import { withdrawInvitations } from '../meetups/invitations';
 import { eitherWay, lockPair } from './access';
 import { publishConnection } from './queries';
 
@@ -16,7 +18,9 @@ async function separate(trx: Db, one: string, other: string) {
     .deleteFrom('missed_scans')
     .where(eitherWay('scanner_id', 'owner_id', one, other))
     .execute();
-  return async (services: Services) => {
+  const announceWithdrawals = await withdrawInvitations(trx, one, other);
+  return (services: Services) => {
+    announceWithdrawals(services);
     for (const { member_id, peer_id, connection_id } of edges) {
       services.events.publish([member_id], 'connectionEnded', { id: connection_id, personId: peer_id });
     }
@@ -51,6 +55,7 @@ export async function remove(services: Services, memberId: string, id: string): 
     if ((await findPeer(trx, memberId, id)) === undefined) return undefined;
 
     const separated = bothHere ? await separate(trx, memberId, peerId) : undefined;
+    await deleteChat(trx, id);
     await trx.deleteFrom('connections').where('id', '=', id).execute();
     if (!bothHere) return undefined;
 
@@ -73,7 +78,7 @@ export async function remove(services: Services, memberId: string, id: string): 
       .execute();
     return separated;
   });
-  await announce?.(services);
+  announce?.(services);
 }
 
 export async function block(services: Services, memberId: string, otherId: string): Promise<void> {
@@ -86,7 +91,7 @@ export async function block(services: Services, memberId: string, otherId: strin
       .execute();
     return separate(trx, memberId, otherId);
   });
-  await announce(services);
+  announce(services);
 }
 
 /** Restores the pair's connection, unless it was removed or the other's block still stands. */

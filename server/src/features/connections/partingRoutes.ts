@@ -23,7 +23,9 @@ export const partingRoutes: Routes = (app, services) => {
 
   app.delete(
     '/connections/:id',
-    { schema: { summary: 'Remove a connection and its chat', params: idParams, response: { 204: noContent } } },
+    {
+      schema: { summary: 'Remove a connection and its chat', params: idParams, response: { 204: noContent } },
+    },
     async ({ session, params }, reply) => {
       await remove(services, session.userId, params.id);
       return reply.code(204).send();

@@ -123,6 +123,8 @@ export type TagStatus = z.infer<typeof TagStatus>;
 export interface ConnectionEvents {
   /** A connection is new or changed, as its receiver would fetch it. Show the notice when `unseen`. */
   connection: Connection;
+  /** Lets a member's other devices drop the notice. */
+  noticeSeen: { id: string };
   /** The same for a removal and a block. */
   connectionEnded: { id: string; personId: string };
   /** Both people now hold an expired scan of the other. */

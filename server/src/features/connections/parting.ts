@@ -54,8 +54,8 @@ export async function remove(services: Services, memberId: string, id: string): 
     // They may have reconnected under a new ID while this waited for the lock.
     if ((await findPeer(trx, memberId, id)) === undefined) return undefined;
 
-    const separated = bothHere ? await separate(trx, memberId, peerId) : undefined;
     await deleteChat(trx, id);
+    const separated = bothHere ? await separate(trx, memberId, peerId) : undefined;
     await trx.deleteFrom('connections').where('id', '=', id).execute();
     if (!bothHere) return undefined;
 

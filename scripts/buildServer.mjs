@@ -5,8 +5,8 @@ import fs from 'node:fs';
 const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['server/src/cli.ts'],
-  outfile: 'server/dist/cli.js',
+  entryPoints: { cli: 'server/src/cli.ts', lockKeeper: 'server/src/db/lockKeeper.js' },
+  outdir: 'server/dist',
   bundle: true,
   platform: 'node',
   format: 'esm',

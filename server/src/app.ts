@@ -1,11 +1,15 @@
-import { APP_NAME, ErrorBody } from '@music-social/core';
-import Fastify, { LogController } from 'fastify';
+import { APP_NAME, ErrorBody, MINUTE, SECOND } from '@music-social/core';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { FEATURES } from './features';
 import { requireSessions } from './features/auth/sessions';
+import { compressReplies } from './http/compression';
 import { handleError } from './http/errorHandler';
 import { notFound } from './http/errors';
+import { limitWrites, shedLoad } from './http/overload';
+import { RequestLog } from './http/requestLog';
 import type { App } from './http/routes';
+import { addSecurityHeaders } from './http/securityHeaders';
 import type { Services } from './services';
 import { VERSION } from './version';
 
@@ -30,8 +34,14 @@ async function describeApi(app: App) {
 /** `inFront` adds hooks ahead of every route. */
 export async function buildApp(services: Services, inFront?: (app: App) => void): Promise<App> {
   const app = Fastify({
-    logger: { level: services.config.logLevel },
-    logController: new LogController({ disableRequestLogging: true }),
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new RequestLog(),
+    trustProxy: services.config.trustProxy,
+    // Long enough to send a photo on one bar of signal.
+    requestTimeout: 2 * MINUTE,
+    // A socket that moves no bytes for this long is closed. Streams ping more often.
+    connectionTimeout: MINUTE,
+    http: { headersTimeout: 20 * SECOND, connectionsCheckingInterval: 5 * SECOND },
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -45,7 +55,8 @@ export async function buildApp(services: Services, inFront?: (app: App) => void)
   });
   inFront?.(app);
   await describeApi(app);
-  await requireSessions(app, services);
+  for (const guard of [addSecurityHeaders, shedLoad, requireSessions, limitWrites, compressReplies])
+    await guard(app, services);
   for (const routes of FEATURES) await app.register(async (scope: App) => routes(scope, services));
   return app;
 }

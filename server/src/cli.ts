@@ -22,6 +22,8 @@ for (const add of [
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A failed system call, such as opening a file that isn't there, explains itself.
+  const explained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  console.error(explained ? error.message : error);
   process.exitCode = 1;
 }

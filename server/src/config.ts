@@ -4,7 +4,14 @@ import { z } from 'zod';
 import { OperatorError } from './operatorError';
 
 const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https URL', abort: true });
-const list = (item: z.ZodString) =>
+const count = z.coerce
+  .number({ error: 'must be a number' })
+  .int('must be a whole number')
+  .min(1, 'must be 1 or more');
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])], {
+  error: 'must be addresses, ranges, loopback or uniquelocal, comma-separated',
+});
+const list = (item: z.ZodType<string, string>) =>
   z
     .string()
     .transform((text) => text.split(',').map((part) => part.trim()))
@@ -12,7 +19,7 @@ const list = (item: z.ZodString) =>
 
 const Environment = z
   .object({
-    PORT: z.coerce.number({ error: 'must be a number' }).int().min(1).max(65535).default(4000),
+    PORT: count.max(65535).default(4000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: webUrl
       .refine((url) => new URL(url).href === `${new URL(url).origin}/`, 'must be an origin with no path')
@@ -20,6 +27,9 @@ const Environment = z
       .optional(),
     DATA_DIR: z.string().default('./data'),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }).optional(),
+    DATABASE_POOL_SIZE: count.default(10),
+    TRUST_PROXY: list(proxy).optional(),
+    WRITES_PER_MINUTE: count.default(3000),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.string().includes('@', { error: 'must hold an email address' }).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -30,7 +40,7 @@ const Environment = z
     CONTACT_URL: z.url({ protocol: /^(https?|mailto)$/, error: 'must be a web or mailto: URL' }).optional(),
     MAP_TILE_URL: z
       .string()
-      .regex(/^https?:\/\/.*\{z\}/, 'must be a URL with {z}, {x} and {y}')
+      .regex(/^https?:\/\/(\{s\}\.)?[\w.:-]+\/.*\{z\}/, 'must be a URL with {z}, {x} and {y}')
       .optional(),
     MAP_ATTRIBUTION: z.string().optional(),
     APP_ID: z
@@ -71,6 +81,9 @@ export function readConfig(variables: Record<string, string | undefined>) {
     publicUrl,
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
+    poolSize: env.DATABASE_POOL_SIZE,
+    trustProxy: env.TRUST_PROXY ?? false,
+    writesPerMinute: env.WRITES_PER_MINUTE,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${new URL(publicUrl).hostname}`,
     logLevel: env.LOG_LEVEL,

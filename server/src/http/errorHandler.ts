@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDanglingReference, isPassingFailure } from '../db/failures';
 import { sendNotice } from '../pages/render';
-import { Refusal } from './errors';
+import { Refusal, unavailable } from './errors';
 
 function describe(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -16,13 +17,17 @@ function describe(error: FastifyError): Refusal {
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal(413, 'too_large', 'That is too large to send.');
   if (status < 500) return new Refusal(status, 'bad_request', error.message);
+  if (isDanglingReference(error)) return new Refusal(404, 'not_found', 'That has just been deleted.');
+  if (isPassingFailure(error))
+    return unavailable('database_unavailable', "Couldn't reach the database. Try again in a moment.");
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
 /** The one place where a failure becomes a reply. It keeps the detail of a 5xx for the log. */
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = describe(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
+  if (refusal.status >= 500 && refusal !== error)
+    request.log.error({ err: error, route: request.routeOptions?.url }, 'request failed');
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   reply.code(refusal.status);
   if (request.routeOptions?.config.page) return sendNotice(reply, "That didn't work", refusal.message);

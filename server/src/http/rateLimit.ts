@@ -20,8 +20,17 @@ function describeWait(milliseconds: number): string {
   return minutes < 90 ? `${minutes} minutes` : `${Math.round(minutes / 60)} hours`;
 }
 
-/** Counts one use by `subject`, and refuses with 429 past the limit. */
-export async function spend(db: Db, now: Date, limit: RateLimit, subject: string): Promise<void> {
+export const tooFast = (wait: number) =>
+  new Refusal(
+    429,
+    'too_fast',
+    `Too many tries. Try again in ${describeWait(wait)}.`,
+    {},
+    Math.ceil(wait / 1000),
+  );
+
+/** Counts one use by `subject`. Resolves to how long they must wait, or 0 within the limit. */
+export async function countUse(db: Db, now: Date, limit: RateLimit, subject: string): Promise<number> {
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
   const { used, resets_at } = await db
     .insertInto('rate_limits')
@@ -34,15 +43,13 @@ export async function spend(db: Db, now: Date, limit: RateLimit, subject: string
     )
     .returning(['used', 'resets_at'])
     .executeTakeFirstOrThrow();
-  if (used <= limit.max) return;
-  const wait = resets_at.getTime() - now.getTime();
-  throw new Refusal(
-    429,
-    'too_fast',
-    `Too many tries. Try again in ${describeWait(wait)}.`,
-    {},
-    Math.ceil(wait / 1000),
-  );
+  return used <= limit.max ? 0 : resets_at.getTime() - now.getTime();
+}
+
+/** Counts one use by `subject`, and refuses with 429 past the limit. */
+export async function spend(db: Db, now: Date, limit: RateLimit, subject: string): Promise<void> {
+  const wait = await countUse(db, now, limit, subject);
+  if (wait) throw tooFast(wait);
 }
 
 export async function forgive(db: Db, limits: RateLimit[], subject: string): Promise<void> {

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/config';
+import { Refusal } from '../../src/http/errors';
 import type { App } from '../../src/http/routes';
 import type { Mail } from '../../src/mail/mailer';
 import { openServices } from '../../src/services';
@@ -46,12 +47,18 @@ export async function startServer(settings: Record<string, string> = {}, inFront
   const clock = new MovableClock();
   const services = await openServices(config, {
     clock,
+    serving: true,
     mailer: settings.SMTP_URL ? undefined : { send: async (message) => void mail.push(message) },
     embedded: config.databaseUrl || settings.DATA_DIR ? undefined : await inMemoryDatabase(),
   });
   const app = await buildApp(services, (front) => {
     addStandIn(front, mail);
     checkReplies(front);
+    // The server's own log leaves out error messages, which may quote what a person typed.
+    front.addHook('onError', async (_request, _reply, error) => {
+      if (!(error instanceof Refusal) && !error.statusCode && config.logLevel !== 'silent')
+        console.error(error);
+    });
     inFront?.(front);
   });
   await app.ready();

@@ -47,6 +47,13 @@ const TASKS = {
     await TASKS.start();
     await run(`expo run:${platform} --device`, { cwd: 'mobile' });
   },
+  async trials() {
+    await buildServer();
+    const names = args.filter((word) => word !== '--quick').join(' ');
+    await run(`vitest run --config server/trials/vitest.config.ts ${names}`, {
+      env: { QUICK_TRIALS: args.includes('--quick') ? '1' : '' },
+    });
+  },
   async test() {
     await build();
     for (const script of ['lint', 'types', 'test:api', 'test:app', 'test:browser'])

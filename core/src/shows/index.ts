@@ -1,1 +1,3 @@
+export * from './requests';
+export * from './schedule';
 export * from './schemas';

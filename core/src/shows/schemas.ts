@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Person } from '../accounts';
+import { ErrorBody } from '../http';
 import { timestamp } from '../time';
 
 export const Place = z.object({
@@ -36,6 +37,34 @@ export type Show = z.infer<typeof Show>;
 export const ShowSummary = Show.pick({ id: true, artist: true, venueName: true, startsAt: true });
 export type ShowSummary = z.infer<typeof ShowSummary>;
 
+export const ShowDetail = Show.extend({
+  address: z.string().nullable(),
+  connectionsGoing: z.array(Person),
+  canEdit: z.boolean().describe('You added this show'),
+  overlaps: z.array(ShowSummary).describe('Your other Going shows at the same time'),
+});
+export type ShowDetail = z.infer<typeof ShowDetail>;
+
+export const DuplicateShow = ErrorBody.extend({
+  existing: Show,
+  canBeDistinct: z.boolean().describe('Sending it again with `distinct` will work'),
+});
+export type DuplicateShow = z.infer<typeof DuplicateShow>;
+
+/** All that a stranger learns about someone at a show. */
+export const Attendee = Person.pick({ displayName: true, photoUrl: true });
+export type Attendee = z.infer<typeof Attendee>;
+
+export const ArtistSuggestion = z.object({ name: z.string() });
+export type ArtistSuggestion = z.infer<typeof ArtistSuggestion>;
+
+export const JournalEntry = z.object({ show: Show, people: z.array(Person) });
+export type JournalEntry = z.infer<typeof JournalEntry>;
+
+export const JournalVenue = z.object({ venue: Place, showCount: z.number(), peopleCount: z.number() });
+export type JournalVenue = z.infer<typeof JournalVenue>;
+
 export interface ShowEvents {
-  show: { id: string };
+  /** A show in your plans was corrected or cancelled. */
+  show: Pick<Show, 'id' | 'artist' | 'cancelled'>;
 }

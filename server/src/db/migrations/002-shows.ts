@@ -1,6 +1,15 @@
 export const shows = /* sql */ `
 create extension if not exists pg_trgm;
 
+-- The one-degree square that a point lies in. features/shows/area.ts numbers them the same way.
+create function grid_cell(lat double precision, lng double precision) returns integer language sql immutable
+  return floor(lat)::integer * 360 + (floor(lng)::integer + 360) % 360;
+
+create function meters_apart(lat_a double precision, lng_a double precision, lat_b double precision, lng_b double precision)
+  returns double precision language sql immutable
+  return 2 * 6371008.8 * asin(least(1, sqrt(sin(radians(lat_b - lat_a) / 2) ^ 2
+    + cos(radians(lat_a)) * cos(radians(lat_b)) * sin(radians(lng_b - lng_a) / 2) ^ 2)));
+
 create table venues (
   id uuid primary key default gen_random_uuid(),
   name text not null,
@@ -12,6 +21,10 @@ create table venues (
   city_id text not null,
   created_by uuid references users on delete set null
 );
+create index on venues (grid_cell(lat, lng));
+create index on venues (city_id, grid_cell(lat, lng));
+create index on venues (name_key);
+create index on venues (created_by);
 
 create table shows (
   id uuid primary key default gen_random_uuid(),
@@ -27,18 +40,67 @@ create table shows (
   stage text,
   cancelled boolean not null default false,
   going_count integer not null default 0,
+  -- The venue's grid cell, kept by triggers, so that a city's list is read in order from one index.
+  cell integer not null,
+  -- The start that others planned for, once the show has been moved. Further moves are measured from it.
+  moved_from timestamptz(3),
   created_by uuid references users on delete set null
 );
 create index on shows (venue_id, starts_at, id);
+create index on shows (venue_id, artist_key, starts_at);
+-- Long shows are indexed apart, so that finding what is still running looks back only hours for the rest.
+create index on shows (cell, (over_at - starts_at > interval '12 hours'), starts_at, id);
+create index on shows using gin (artist_key gin_trgm_ops);
+create index on shows (created_by);
+
+create function place_show() returns trigger language plpgsql as $$
+begin
+  select grid_cell(lat, lng) into new.cell from venues where id = new.venue_id;
+  return new;
+end $$;
+create trigger place_show before insert or update of venue_id on shows
+  for each row execute function place_show();
+
+create function move_shows() returns trigger language plpgsql as $$
+begin
+  update shows set cell = grid_cell(new.lat, new.lng) where venue_id = new.id;
+  return null;
+end $$;
+create trigger move_shows after update on venues
+  for each row when (grid_cell(old.lat, old.lng) <> grid_cell(new.lat, new.lng)) execute function move_shows();
 
 create table attendance (
   user_id uuid not null references users on delete cascade,
   show_id uuid not null references shows on delete cascade,
   status text not null check (status in ('going', 'interested', 'attended')),
   updated_at timestamptz(3) not null,
+  -- Orders the attendee list, so that its cursors say nothing about a stranger.
+  ticket uuid not null default gen_random_uuid(),
   primary key (user_id, show_id)
 );
-create index on attendance (show_id, user_id);
+create index on attendance (show_id, user_id) include (status);
+create index on attendance (show_id, ticket) where status <> 'interested';
+
+create function count_going() returns trigger language plpgsql as $$
+begin
+  if tg_op <> 'INSERT' then
+    update shows set going_count = going_count - gone.people
+    from (select show_id, count(*) as people from old_rows where status <> 'interested' group by 1) gone
+    where id = gone.show_id;
+  end if;
+  if tg_op <> 'DELETE' then
+    update shows set going_count = going_count + came.people
+    from (select show_id, count(*) as people from new_rows where status <> 'interested' group by 1) came
+    where id = came.show_id;
+  end if;
+  return null;
+end $$;
+create trigger count_inserted after insert on attendance
+  referencing new table as new_rows execute function count_going();
+create trigger count_updated after update on attendance
+  referencing old table as old_rows new table as new_rows execute function count_going();
+create trigger count_deleted after delete on attendance
+  referencing old table as old_rows execute function count_going();
 
 -- A show in someone's journal because they met a person there, whatever their own status.
 create table journal_entries (
@@ -46,4 +108,5 @@ create table journal_entries (
   show_id uuid not null references shows on delete cascade,
   primary key (user_id, show_id)
 );
+create index on journal_entries (show_id);
 `;

@@ -25,8 +25,16 @@ export interface ShowTables {
     stage: string | null;
     cancelled: Generated<boolean>;
     going_count: Generated<number>;
+    cell: Generated<number>;
+    moved_from: Date | null;
     created_by: string | null;
   };
-  attendance: { user_id: string; show_id: string; status: AttendanceStatus; updated_at: Date };
+  attendance: {
+    user_id: string;
+    show_id: string;
+    status: AttendanceStatus;
+    updated_at: Date;
+    ticket: Generated<string>;
+  };
   journal_entries: { user_id: string; show_id: string };
 }

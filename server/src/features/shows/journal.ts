@@ -1,0 +1,83 @@
+import type { JournalEntry, JournalVenue, Page } from '@music-social/core';
+import type pg from 'pg';
+import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import { readCursor, timeAndId, toPage } from '../../http/paging';
+import { placeJson, showJson } from './showJson';
+
+const ENTRIES_PER_PAGE = 30;
+
+// People come through edges, so a removed or blocked person drops out while the entry stays.
+const WITH_JOURNAL = /* sql */ `
+  with journal as (
+    select id, starts_at, venue_id from shows
+    where starts_at <= $2 and id in (
+      select show_id from attendance where user_id = $1 and status = 'attended'
+      union select show_id from journal_entries where user_id = $1)
+  ), met as (
+    select distinct m.show_id, e.peer_id from edges e join meetings m using (connection_id) where e.member_id = $1
+  )`;
+
+const selectEntries = prepared<
+  JournalEntry & { starts_at: Date },
+  [
+    viewerId: string,
+    now: Date,
+    venueId: string | undefined,
+    beforeTime: string | undefined,
+    beforeId: string | undefined,
+  ]
+>(
+  'journal',
+  /* sql */ `${WITH_JOURNAL}, page as (
+    select id from journal
+    where ($3::uuid is null or venue_id = $3) and ($4::timestamptz is null or (starts_at, id) < ($4, $5::uuid))
+    order by starts_at desc, id desc limit ${ENTRIES_PER_PAGE + 1}
+  ), company as materialized (
+    select met.show_id as id, json_agg(person_json(u) order by u.name_key, u.id) as people
+    from met join users u on u.id = met.peer_id where met.show_id in (select id from page) group by 1
+  )
+  select ${showJson} as show, coalesce(company.people, '[]') as people, s.starts_at
+  from page join shows s using (id) left join company using (id) join venues v on v.id = s.venue_id
+  order by s.starts_at desc, s.id desc`,
+);
+
+export async function listJournal(
+  pool: pg.Pool,
+  viewerId: string,
+  now: Date,
+  query: { cursor?: string; venue?: string },
+): Promise<Page<JournalEntry>> {
+  const [beforeTime, beforeId] = readCursor(query.cursor, timeAndId) ?? [];
+  return toPage(
+    await selectEntries(pool, viewerId, now, query.venue, beforeTime, beforeId),
+    ENTRIES_PER_PAGE,
+    (row) => [row.starts_at, row.show.id],
+    ({ show, people }) => ({ show, people }),
+  );
+}
+
+export const listJournalVenues = prepared<JournalVenue, [viewerId: string, now: Date]>(
+  'journal-venues',
+  /* sql */ `${WITH_JOURNAL}
+  select ${placeJson} as venue, count(distinct journal.id)::integer as "showCount",
+    count(distinct met.peer_id)::integer as "peopleCount"
+  from journal join venues v on v.id = journal.venue_id left join met on met.show_id = journal.id
+  group by v.id order by max(journal.starts_at) desc, v.id`,
+);
+
+/** Run in a transaction. The other person's entry and the connection's list of shows stay. */
+export async function deleteEntry(trx: Db, userId: string, showId: string): Promise<void> {
+  await trx.selectFrom('shows').select('id').where('id', '=', showId).forNoKeyUpdate().execute();
+  await trx
+    .deleteFrom('journal_entries')
+    .where('user_id', '=', userId)
+    .where('show_id', '=', showId)
+    .execute();
+  await trx
+    .deleteFrom('attendance')
+    .where('user_id', '=', userId)
+    .where('show_id', '=', showId)
+    .where('status', '=', 'attended')
+    .execute();
+}

@@ -1,0 +1,144 @@
+/** GET /shows: one statement for each kind of list, all taking the same values. */
+import {
+  type City,
+  foldName,
+  HOUR,
+  MAX_SHOW_DAYS,
+  nightSpan,
+  shiftDate,
+  type ShowsQuery,
+} from '@music-social/core';
+import type pg from 'pg';
+import { prepared } from '../../db/prepared';
+import { readCursor, timeAndId, writeCursor } from '../../http/paging';
+import { writePlaceTime } from '../../time/wallClock';
+import { cellsAround, CITY_RADIUS_METERS } from './area';
+import { showJson } from './showJson';
+
+const SHOWS_PER_PAGE = 30;
+// No zone is further than this from UTC.
+const WIDEST_OFFSET = 14 * HOUR;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+type Values = [
+  viewerId: string,
+  cityId: string | undefined,
+  lat: number | undefined,
+  lng: number | undefined,
+  cells: number[],
+  venueId: string | undefined,
+  /** The show is still on at this moment, and starts by the next one. */
+  onAt: Date,
+  startsBy: Date,
+  /** The same two bounds on the venue's wall clock. */
+  wallFrom: string,
+  wallUntil: string,
+  search: string,
+  cursorTime: string,
+  cursorId: string,
+];
+
+interface Kind {
+  atVenue?: boolean;
+  mine?: boolean;
+  connections?: boolean;
+  past?: boolean;
+}
+
+const MINE = /* sql */ `and s.id in (select show_id from attendance where user_id = $1)`;
+const CONNECTIONS = /* sql */ `and s.id in (
+  select a.show_id from edges e join attendance a on a.user_id = e.peer_id
+  where e.member_id = $1 and a.status <> 'interested')`;
+
+function build({ atVenue, mine, connections, past }: Kind) {
+  const order = past ? 'starts_at desc, id desc' : 'starts_at, id';
+  const firstRows = `order by ${order} limit ${SHOWS_PER_PAGE + 1}`;
+  const matching = (narrowed: string) => /* sql */ `
+    select s.id, s.starts_at from shows s
+    where ${narrowed} and (s.starts_at, s.id) ${past ? '<' : '>'} ($12::timestamptz, $13::uuid)
+      and s.over_at > $7::timestamptz and s.starts_at <= $8::timestamptz
+      and s.starts_local collate "C" < $10
+      and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
+      and ${atVenue ? 's.venue_id = $6' : '$6::uuid is null'}
+      and (select ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
+          and (strpos(s.artist_key, $11) > 0 or strpos(v.name_key, $11) > 0)
+        from venues v where v.id = s.venue_id)
+      ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
+    ${firstRows}`;
+  // A whole city is too much to sort, so each of its cells gives one page in index order, and those are merged.
+  const wholeCity = /* sql */ `
+    select found.* from cells,
+      (values (false, interval '12 hours'), (true, interval '${MAX_SHOW_DAYS * 24} hours')) kind(is_long, longest),
+      lateral (${matching(`s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long
+        and s.starts_at >= $7::timestamptz - kind.longest`)}) found
+    ${firstRows}`;
+  return prepared<{ items: string; last_start: Date | null; last_id: string | null }, Values>(
+    `shows:${[atVenue, mine, connections, past].map((flag) => Number(Boolean(flag))).join('')}`,
+    /* sql */ `
+    with cells(cell) as (
+      select unnest($5::integer[])
+      union all
+      select distinct grid_cell(lat, lng) from venues where city_id = $2 and grid_cell(lat, lng) <> all($5)
+    ), page as (
+      select *, row_number() over (order by ${order}) as place, count(*) over () as found
+      from (${atVenue || mine || connections ? matching('true') : wholeCity}) matches
+    )
+    select coalesce(json_agg(
+        (select ${showJson} from shows s join venues v on v.id = s.venue_id where s.id = page.id) order by place
+      ), '[]')::text as items,
+      max(starts_at) filter (where place = ${SHOWS_PER_PAGE} and found > place) as last_start,
+      max(id::text) filter (where place = ${SHOWS_PER_PAGE} and found > place) as last_id
+    from page where place <= ${SHOWS_PER_PAGE}`,
+  );
+}
+
+/** A city's running and upcoming shows, with or without dates and a search. */
+export const cityShows = build({});
+
+export function listingValues(
+  viewerId: string,
+  area: City | Pick<City, 'timeZone'>,
+  now: Date,
+  query: ShowsQuery,
+): Values {
+  const city = 'id' in area ? area : undefined;
+  const wallNow = query.when ? writePlaceTime(now, area.timeZone) : '';
+  const span = query.when && nightSpan(query.when, wallNow);
+  // A show that began last night and is still running is on tonight, so only a span ahead has a lower bound.
+  const spanFrom = span && span.from > wallNow ? span.from : '';
+  const wallFrom = [query.from ? `${query.from}T00:00:00` : '1900-01-01T00:00:00', spanFrom].sort()[1] ?? '';
+  const [wallUntil = ''] = [
+    `${query.to ? shiftDate(query.to, 1) : '2101-01-01'}T00:00:00`,
+    span?.until,
+  ].sort();
+  const earliest = Date.parse(`${wallFrom}Z`) - WIDEST_OFFSET;
+  const latest = Date.parse(`${wallUntil}Z`) + WIDEST_OFFSET;
+  const includesOver = (query.from ?? query.past) && !span;
+  const start = query.past ? '2101-01-01T00:00:00Z' : '1901-01-01T00:00:00Z';
+  const [cursorTime, cursorId] = readCursor(query.cursor, timeAndId) ?? [start, FIRST_ID];
+  return [
+    viewerId,
+    city?.id,
+    city?.lat,
+    city?.lng,
+    city ? cellsAround(city, CITY_RADIUS_METERS) : [],
+    query.venue,
+    new Date(includesOver ? earliest : Math.max(earliest, now.getTime())),
+    new Date(query.past ? Math.min(latest, now.getTime()) : latest),
+    wallFrom,
+    wallUntil,
+    foldName(query.q ?? ''),
+    cursorTime,
+    cursorId,
+  ];
+}
+
+/** Resolves to a page of shows, as JSON. */
+export async function listShows(pool: pg.Pool, query: ShowsQuery, values: Values): Promise<string> {
+  const { venue, mine, connections, past } = query;
+  const narrowed = venue || mine || connections || past;
+  const statement = narrowed ? build({ atVenue: Boolean(venue), mine, connections, past }) : cityShows;
+  const [page] = await statement(pool, ...values);
+  const next = page?.last_id ? writeCursor([page.last_start, page.last_id]) : null;
+  return `{"items":${page?.items},"next":${JSON.stringify(next)}}`;
+}

@@ -1,0 +1,32 @@
+/** SQL that builds a Show from a show `s` and its venue `v`, as the member in `$1` sees it. */
+
+const FACES = 5;
+// Above this it is cheaper to look through the viewer's connections than through the crowd.
+const CROWD = 300;
+
+export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name, 'address', v.address,
+  'lat', v.lat, 'lng', v.lng, 'timeZone', v.time_zone)`;
+
+/** The viewer's connections who are going or went. `offset 0` keeps each check a single index probe. */
+export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
+  select coalesce(json_agg(person_json(u) order by u.name_key, u.id), '[]')
+  from users u where u.id = any(case when s.going_count <= ${CROWD}
+    then array(
+      select a.user_id from attendance a
+      where a.show_id = s.id and a.status <> 'interested'
+        and exists (select from edges e where e.member_id = $1 and e.peer_id = a.user_id offset 0)
+      order by a.user_id limit ${limit})
+    else array(
+      select e.peer_id from edges e
+      where e.member_id = $1 and exists (
+        select from attendance a where a.user_id = e.peer_id and a.show_id = s.id and a.status <> 'interested' offset 0)
+      order by e.peer_id limit ${limit})
+  end))`;
+
+export const showFields = /* sql */ `'id', s.id, 'artist', s.artist, 'venueName', v.name, 'venuePlaceId', v.id,
+  'lat', v.lat, 'lng', v.lng, 'timeZone', v.time_zone, 'startsAt', s.starts_local, 'endsAt', s.ends_local,
+  'stage', s.stage, 'cancelled', s.cancelled, 'goingCount', s.going_count,
+  'myStatus', (select status from attendance where user_id = $1 and show_id = s.id),
+  'faces', case when s.going_count = 0 then '[]' else ${connectionsGoing(FACES)} end`;
+
+export const showJson = /* sql */ `json_build_object(${showFields})`;

@@ -1,0 +1,166 @@
+/** Adding, correcting and planning. Each function runs in a transaction. */
+import { type AttendanceStatus, HOUR, type ShowChanges, type ShowInput } from '@music-social/core';
+import { type Selectable, sql } from 'kysely';
+import type { Db } from '../../db/database';
+import { forbidden, invalidField, notFound } from '../../http/errors';
+import { findDuplicates, lockVenue, sameSlot, type ShowColumns, showColumns } from './rules';
+import type { ShowTables } from './tables';
+
+export type StoredShow = Selectable<ShowTables['shows']>;
+
+/** A show that is in the way, and whether "It's a different show" would get past it. */
+export interface Duplicate {
+  duplicateOf: string;
+  canBeDistinct: boolean;
+}
+
+const LONGEST_MOVE = 6 * HOUR;
+
+async function findObstacle(
+  trx: Db,
+  show: ShowColumns,
+  distinct = false,
+  ownId?: string,
+): Promise<Duplicate | undefined> {
+  const duplicates = (await findDuplicates(trx, show)).filter(({ id }) => id !== ownId);
+  // A cancelled show is offered too, but cannot keep the real one out.
+  const twin = duplicates.find((other) => !other.cancelled && sameSlot(other, show));
+  const obstacle = twin ?? (distinct ? undefined : duplicates[0]);
+  return obstacle && { duplicateOf: obstacle.id, canBeDistinct: !twin };
+}
+
+export const insertShow = (trx: Db, show: ShowColumns, createdBy: string | null) =>
+  trx
+    .insertInto('shows')
+    .values({ ...show, created_by: createdBy })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+export async function addShow(
+  trx: Db,
+  userId: string,
+  input: ShowInput,
+): Promise<{ id: string } | Duplicate> {
+  const show = showColumns(input, await lockVenue(trx, input.venuePlaceId));
+  return (await findObstacle(trx, show, input.distinct)) ?? insertShow(trx, show, userId);
+}
+
+async function othersRelyOn(trx: Db, showId: string, userId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from attendance where show_id = ${showId} and user_id <> ${userId}
+    union all select from journal_entries where show_id = ${showId} and user_id <> ${userId}
+    limit 1`.execute(trx);
+  return rows.length > 0;
+}
+
+function refuseDifferentShow(stored: StoredShow, wanted: ShowColumns, now: Date): void {
+  const refuse = (field: string, limit: string) =>
+    invalidField(
+      field,
+      `Other people have this show in their plans, so ${limit}. Cancel it and add a new one instead.`,
+    );
+  if (wanted.artist_key !== stored.artist_key) throw refuse('artist', "the artist can't change");
+  if (wanted.venue_id !== stored.venue_id) throw refuse('venuePlaceId', "the venue can't change");
+  const planned = stored.moved_from ?? stored.starts_at;
+  if (Math.abs(wanted.starts_at.getTime() - planned.getTime()) > LONGEST_MOVE) {
+    throw refuse('startsAt', `it can move by at most ${LONGEST_MOVE / HOUR} hours`);
+  }
+  // Reopening a show would list its attendees to strangers again.
+  if (stored.over_at <= now && wanted.over_at > now) throw refuse('endsAt', "it can't be reopened");
+}
+
+/** Saves changes to a show, keeping the rule that nobody has attended one that is still to start. */
+export async function updateShow(
+  trx: Db,
+  showId: string,
+  columns: ShowColumns & Partial<StoredShow>,
+  now: Date,
+): Promise<void> {
+  await trx.updateTable('shows').set(columns).where('id', '=', showId).execute();
+  if (columns.starts_at <= now) return;
+  await trx
+    .updateTable('attendance')
+    .set({ status: 'going' })
+    .where('show_id', '=', showId)
+    .where('status', '=', 'attended')
+    .execute();
+}
+
+export const differs = <Columns extends object>(stored: Columns, wanted: Partial<Columns>): boolean =>
+  (Object.keys(wanted) as (keyof Columns)[]).some(
+    (column) => stored[column]?.valueOf() !== wanted[column]?.valueOf(),
+  );
+
+/** Resolves to the members who should hear of the change. */
+export async function editShow(
+  trx: Db,
+  userId: string,
+  showId: string,
+  changes: ShowChanges,
+  now: Date,
+): Promise<{ audience: string[] } | Duplicate> {
+  const show = trx.selectFrom('shows').selectAll().where('id', '=', showId);
+  const seen = await show.executeTakeFirst();
+  if (!seen) throw notFound('show');
+  if (seen.created_by !== userId) throw forbidden('Only the person who added this show can change it.');
+  const venuePlaceId = changes.venuePlaceId ?? seen.venue_id;
+  const zone = await lockVenue(trx, venuePlaceId);
+  // This lock also holds back new plans, so nobody joins between the check and the change.
+  const stored = await show.forUpdate().executeTakeFirstOrThrow();
+  const { artist, starts_local: startsAt, ends_local: endsAt, stage } = stored;
+  const wanted = {
+    ...showColumns({ artist, startsAt, endsAt, stage, ...changes, venuePlaceId }, zone),
+    cancelled: changes.cancelled ?? stored.cancelled,
+  };
+  if (!differs(stored, wanted)) return { audience: [] };
+
+  const shared = await othersRelyOn(trx, showId, userId);
+  if (shared) refuseDifferentShow(stored, wanted, now);
+  const { artist_key, venue_id, starts_at } = wanted;
+  const distinct = changes.distinct || !differs(stored, { artist_key, venue_id, starts_at });
+  const obstacle = !wanted.cancelled && (await findObstacle(trx, wanted, distinct, showId));
+  if (obstacle) return obstacle;
+
+  const moved_from = shared ? (stored.moved_from ?? stored.starts_at) : null;
+  await updateShow(trx, showId, { ...wanted, moved_from }, now);
+  const planners = await trx
+    .selectFrom('attendance')
+    .select('user_id')
+    .where('show_id', '=', showId)
+    .execute();
+  return { audience: planners.map(({ user_id }) => user_id) };
+}
+
+export async function setAttendance(
+  trx: Db,
+  userId: string,
+  showId: string,
+  status: AttendanceStatus | null,
+  now: Date,
+): Promise<void> {
+  // The count's trigger locks the show anyway. Taking that lock first keeps one order with editShow.
+  const show = await trx
+    .selectFrom('shows')
+    .select('starts_at')
+    .where('id', '=', showId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!show) throw notFound('show');
+  if (!status) {
+    await trx.deleteFrom('attendance').where('user_id', '=', userId).where('show_id', '=', showId).execute();
+    return;
+  }
+  if (status === 'attended' && show.starts_at > now) {
+    throw invalidField('status', "This show hasn't started yet. Mark it as going instead.");
+  }
+  await trx
+    .insertInto('attendance')
+    .values({ user_id: userId, show_id: showId, status, updated_at: now })
+    .onConflict((plan) =>
+      plan
+        .columns(['user_id', 'show_id'])
+        .doUpdateSet({ status, updated_at: now })
+        .where('attendance.status', '<>', status),
+    )
+    .execute();
+}

@@ -79,13 +79,16 @@ create function connect_pair(
 ) language plpgsql as $$
 declare
   connection uuid;
+  members integer;
   began boolean;
   earlier meetings;
   missed missed_scans;
 begin
   -- Scans, blocks and removals between two people take turns on these rows.
-  if (select count(*) from (select from users where id in (scanner, owner) order by id for no key update) pair) < 2
-    or is_barred(owner, scanner, issued_at, edition) then
+  perform from users where id in (scanner, owner) order by id for no key update;
+  get diagnostics members = row_count;
+  -- A statement of its own, so that it sees a block committed during the wait.
+  if members < 2 or is_barred(owner, scanner, issued_at, edition) then
     outcome := 'refused';
     return;
   end if;

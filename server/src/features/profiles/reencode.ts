@@ -3,7 +3,7 @@ import { MAX_PHOTO_PIXELS, PHOTO_TOO_LARGE } from '@music-social/core';
 import sharp from 'sharp';
 import { invalidField, Refusal } from '../../http/errors';
 
-const SIDE = 384;
+export const PHOTO_SIDE = 384;
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff']);
 
 const tooLarge = (message: string) => new Refusal(413, 'too_large', message, { fields: { photo: message } });
@@ -24,7 +24,7 @@ export async function toProfilePhoto(upload: MultipartFile): Promise<Buffer> {
   if (width * height > MAX_PHOTO_PIXELS)
     throw tooLarge('That photo is over 50 megapixels. Choose a smaller one.');
   return image
-    .resize(SIDE, SIDE)
+    .resize(PHOTO_SIDE, PHOTO_SIDE)
     .flatten({ background: 'white' })
     .jpeg({ quality: 78, mozjpeg: true })
     .toBuffer()

@@ -14,6 +14,11 @@ export async function isBarred(db: Db, ownerId: string, scannerId: string, claim
   return (await db.selectNoFrom(barred.as('barred')).executeTakeFirstOrThrow()).barred;
 }
 
+/** Call before locking a show. A scan locks its members first, and the other order would deadlock with it. */
+export async function lockMember(trx: Db, id: string): Promise<void> {
+  await trx.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
 /** Makes writes about one pair take turns, as connect_pair does. False if either is not a member. */
 export async function lockPair(trx: Db, one: string, other: string): Promise<boolean> {
   const pair = await trx

@@ -15,7 +15,7 @@ import type { Db } from '../../db/database';
 import { notFound, Refusal } from '../../http/errors';
 import { type RateLimit, spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
-import { isBarred } from './access';
+import { isBarred, lockMember } from './access';
 import { resolveCode } from './resolveCode';
 
 // A linked ID is reserved for good.
@@ -26,7 +26,7 @@ const updateTag = (db: Db, ownerId: string) =>
 
 /** Run in a transaction, so that a refusal leaves the old tag working. */
 async function linkTag(trx: Db, ownerId: string, id: string): Promise<void> {
-  await trx.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
+  await lockMember(trx, ownerId);
   await updateTag(trx, ownerId).set({ state: 'unlinked' }).execute();
   const linked = await trx
     .insertInto('tags')

@@ -3,6 +3,7 @@ import { type AttendanceStatus, HOUR, type ShowChanges, type ShowInput } from '@
 import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { forbidden, invalidField, notFound } from '../../http/errors';
+import { lockMember } from '../connections/access';
 import { findDuplicates, lockVenue, sameSlot, type ShowColumns, showColumns } from './rules';
 import type { ShowTables } from './tables';
 
@@ -138,6 +139,7 @@ export async function setAttendance(
   status: AttendanceStatus | null,
   now: Date,
 ): Promise<void> {
+  await lockMember(trx, userId);
   // The count's trigger locks the show anyway. Taking that lock first keeps one order with editShow.
   const show = await trx
     .selectFrom('shows')

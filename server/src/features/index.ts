@@ -6,6 +6,7 @@ import { chatRoutes } from './chat/routes';
 import { cityRoutes } from './cities/routes';
 import { connectionRoutes } from './connections/routes';
 import { linkRoutes } from './links/routes';
+import { publicMeetupRoutes } from './meetups/publicRoutes';
 import { meetupRoutes } from './meetups/routes';
 import { moderationRoutes } from './moderation/routes';
 import { photoRoutes } from './profiles/photoRoutes';
@@ -27,6 +28,7 @@ export const FEATURES: Routes[] = [
   linkRoutes,
   showRoutes,
   meetupRoutes,
+  publicMeetupRoutes,
   chatRoutes,
   pulseRoutes,
   moderationRoutes,

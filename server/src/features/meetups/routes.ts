@@ -32,7 +32,7 @@ const oneMeetup = { params: idParams, response: { 200: Meetup } };
 const coordinate = (range: z.ZodNumber) =>
   z.string().trim().min(1, 'Choose a spot.').transform(Number).pipe(range);
 
-export const meetupRoutes: Routes = async (app, services) => {
+export const meetupRoutes: Routes = (app, services) => {
   const { db, clock, config } = services;
 
   const view = (meetup: WholeMeetup, memberId: string) => seenBy(meetup, memberId, config.publicUrl);

@@ -24,7 +24,7 @@ function typed({ max, required }: TextRule, tidy: (text: string) => string) {
       abort: true,
     })
     .overwrite(tidy)
-    .refine((text) => !required || VISIBLE.test(text), { error: required, abort: true })
+    .refine((text) => !required || VISIBLE.test(text), { error: required })
     .refine((text) => text.length <= max || (text.length <= max * 2 && countCharacters(text) <= max), {
       error: `Use at most ${max} characters.`,
     })

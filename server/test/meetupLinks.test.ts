@@ -12,6 +12,7 @@ const server = await serverForSuite();
 const host = await server.signUp('Zoë');
 
 async function previewOf({ shareUrl }) {
+  // The scraper fetches only public addresses, so it is given the page that the server sent.
   const { result } = await scrape({ html: await ok(server.get(shareUrl)) });
   return { ...result, imageUrl: result.ogImage?.[0]?.url ?? '' };
 }

@@ -3,6 +3,9 @@ import { fontsFor } from './fonts';
 
 const segmenter = new Intl.Segmenter();
 
+// A font may put anything at these code points, and never what the writer saw.
+const PRIVATE_USE = /\p{Co}/u;
+
 // Invisible ones go, since most fonts would draw a box for them.
 const withoutInvisibles = (text: string) => text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
 
@@ -21,7 +24,8 @@ export async function letteringFor(texts: string[]) {
     else letters += grapheme + plain(grapheme);
   }
   const { fonts, missing } = await fontsFor(withoutInvisibles(letters));
-  const canDraw = (form: string) => !Array.from(form).some((character) => missing.has(character));
+  const canDraw = (form: string) =>
+    !PRIVATE_USE.test(form) && !Array.from(form).some((character) => missing.has(character));
 
   const bestForm = (grapheme: string) =>
     graphemeImages[grapheme]

@@ -323,4 +323,12 @@ describe('claiming', () => {
     await server.db.deleteFrom('accounts').where('id', '=', member.id).execute();
     expect(await items(owner, '/visitors')).toEqual([]);
   });
+
+  test('the clean-up of an unfinished sign-up leaves its records to be claimed', async () => {
+    const owner = await server.signUp();
+    const { email } = await visit(owner);
+    await server.signIn(email);
+    await server.db.deleteFrom('accounts').where('email', '=', email).execute();
+    expect(await items(await server.signUp('Noor', { email }), '/connections')).toHaveLength(1);
+  });
 });

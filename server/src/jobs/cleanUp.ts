@@ -1,6 +1,8 @@
 /** Deletes what has lapsed. */
 import { DAY, HOUR } from '@music-social/core';
 import type { Db } from '../db/database';
+import { deleteLapsed as deleteLapsedScans } from '../features/connections/cleanUp';
+import { deleteLapsed as deleteLapsedVisitors } from '../features/visitors/cleanUp';
 import { countUse } from '../http/rateLimit';
 import { later } from '../time/clock';
 
@@ -32,6 +34,8 @@ function deleteAbandonedAccounts(db: Db, now: Date) {
 const CHORES: ((db: Db, now: Date) => Promise<unknown>)[] = [
   (db, now) => db.deleteFrom('emailed_codes').where('expires_at', '<=', now).execute(),
   (db, now) => db.deleteFrom('rate_limits').where('resets_at', '<=', now).execute(),
+  deleteLapsedScans,
+  deleteLapsedVisitors,
   deleteAbandonedAccounts,
 ];
 

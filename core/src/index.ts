@@ -1,3 +1,4 @@
+export * from './accountExport';
 export * from './accounts';
 export * from './brand';
 export * from './chat';

@@ -1,5 +1,6 @@
 import type { Routes } from '../http/routes';
 import { streamRoutes } from '../live/routes';
+import { deletionPageRoutes } from './account/deletionPage';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { chatRoutes } from './chat/routes';
@@ -23,6 +24,7 @@ export const FEATURES: Routes[] = [
   profileRoutes,
   photoRoutes,
   accountRoutes,
+  deletionPageRoutes,
   connectionRoutes,
   visitorRoutes,
   linkRoutes,

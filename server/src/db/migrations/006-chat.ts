@@ -1,5 +1,5 @@
 export const chat = /* sql */ `
--- A thread's counter. It outlives the messages, so a pair who reconnect never reuse a number.
+-- A thread's counter, so that a number is never reused after the operator removes a message.
 create table chats (
   connection_id uuid primary key references connections on delete cascade,
   last_seq integer not null,

@@ -8,9 +8,8 @@ export const POST_JSON = /* sql */ `json_build_object(
   'id', p.id, 'author', person_json(u), 'kind', p.kind, 'body', p.body, 'artist', p.artist,
   'track', p.track, 'showId', p.show_id,
   'show', case when p.show_id is not null then (
-    select json_build_object('id', s.id, 'artist', s.artist, 'venueName', v.name, 'startsAt', s.starts_local)
-    from shows s join venues v on v.id = s.venue_id where s.id = p.show_id) end,
-  'createdAt', to_char(p.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))`;
+    select met_show_json(s, v) from shows s join venues v on v.id = s.venue_id where s.id = p.show_id) end,
+  'createdAt', utc_text(p.created_at))`;
 
 type Key = [time: string, id: string];
 
@@ -37,7 +36,7 @@ const PAGE_OF_KEYS = /* sql */ `
     (select string_agg(
         (select ${POST_JSON}::text from posts p join users u on u.id = p.author_id where p.id = page.id), ',')
       from (select id from keys ${newest(POSTS_PER_PAGE)}) page) as items,
-    (select json_build_array(to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), id)
+    (select json_build_array(utc_text(created_at), id)
       from (select * from keys ${newest(1)} offset ${POSTS_PER_PAGE - 1}) last
       where (select count(*) from keys) = ${LOOK_AHEAD}) as next`;
 

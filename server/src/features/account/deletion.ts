@@ -1,0 +1,67 @@
+/** Deleting an account. Most of it is the tables' own cascades; this adds what no cascade can express. */
+import { sql } from 'kysely';
+import type { Db } from '../../db/database';
+import type { Services } from '../../services';
+import { announce, announceGone } from '../meetups/announce';
+import { membersOf, wholeMeetups } from '../meetups/queries';
+
+/** A connection outlives the account only as a chat that the other side can read today. */
+async function reduceConnectionsToChats(trx: Db, userId: string) {
+  await sql`delete from meetings where scanner_id = ${userId} or owner_id = ${userId}
+    or connection_id = any(array(select id from connections where user_a = ${userId} or user_b = ${userId}))`.execute(
+    trx,
+  );
+  await sql`delete from connections c where (user_a = ${userId} or user_b = ${userId}) and not (
+    exists (select from edges where connection_id = c.id)
+    and exists (select from messages where connection_id = c.id))`.execute(trx);
+}
+
+/** Copies of what they wrote go. What they reported stays for the operator, without their words. */
+async function forgetReports(trx: Db, userId: string) {
+  await trx.deleteFrom('reports').where('author_id', '=', userId).where('subject', '<>', 'show').execute();
+  await trx.updateTable('reports').set({ details: null }).where('reporter_id', '=', userId).execute();
+}
+
+/** Resolves to who must be told, or to nothing if the account is already gone. */
+async function erase(trx: Db, id: string) {
+  const account = await trx
+    .selectFrom('accounts')
+    .select('email')
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!account) return undefined;
+  // From here on nobody can connect with them, write to them or invite them.
+  await trx.selectFrom('users').select('id').where('id', '=', id).forUpdate().execute();
+
+  const edges = await trx.selectFrom('edges').selectAll().where('member_id', '=', id).execute();
+  const hosted = await wholeMeetups(trx).where('m.creator_id', '=', id).execute();
+  const invitations = await trx
+    .selectFrom('meetup_invites')
+    .select('meetup_id')
+    .where('user_id', '=', id)
+    .execute();
+
+  await reduceConnectionsToChats(trx, id);
+  await forgetReports(trx, id);
+  await trx.updateTable('tags').set({ state: 'unlinked' }).where('owner_id', '=', id).execute();
+  await trx.deleteFrom('emailed_codes').where('email', '=', account.email).execute();
+  await trx.deleteFrom('accounts').where('id', '=', id).execute();
+
+  const leftIds = invitations.map(({ meetup_id }) => meetup_id);
+  const left = await wholeMeetups(trx)
+    .where(sql<boolean>`m.id = any(${leftIds})`)
+    .execute();
+  return { edges, hosted, left };
+}
+
+export async function deleteAccount(services: Services, id: string): Promise<void> {
+  const { db, events } = services;
+  const erased = await db.transaction().execute((trx) => erase(trx, id));
+  if (!erased) return;
+  events.endStreams(id);
+  for (const { peer_id, connection_id } of erased.edges)
+    events.publish([peer_id], 'connectionEnded', { id: connection_id, personId: id });
+  for (const meetup of erased.hosted) announceGone(services, meetup.id, membersOf(meetup));
+  for (const meetup of erased.left) announce(services, meetup, 'updated');
+}

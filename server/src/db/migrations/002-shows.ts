@@ -44,6 +44,9 @@ create table shows (
   cell integer not null,
   -- The start that others planned for, once the show has been moved. Further moves are measured from it.
   moved_from timestamptz(3),
+  -- For an imported event: a digest of its UID, and which date of a repeating one this is.
+  import_uid text,
+  import_date text,
   created_by uuid references users on delete set null
 );
 create index on shows (venue_id, starts_at, id);
@@ -52,6 +55,7 @@ create index on shows (venue_id, artist_key, starts_at);
 create index on shows (cell, (over_at - starts_at > interval '12 hours'), starts_at, id);
 create index on shows using gin (artist_key gin_trgm_ops);
 create index on shows (created_by);
+create index on shows (import_uid) where import_uid is not null;
 
 create function place_show() returns trigger language plpgsql as $$
 begin

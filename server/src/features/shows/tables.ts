@@ -27,6 +27,8 @@ export interface ShowTables {
     going_count: Generated<number>;
     cell: Generated<number>;
     moved_from: Date | null;
+    import_uid: string | null;
+    import_date: string | null;
     created_by: string | null;
   };
   attendance: {

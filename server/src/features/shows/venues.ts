@@ -14,7 +14,7 @@ import { readCursor, toPage } from '../../http/paging';
 import { zoneAt } from '../../time/wallClock';
 import { cellsAround, CITY_RADIUS_METERS, requireCity } from './area';
 
-const SAME_VENUE_METERS = 200;
+export const SAME_VENUE_METERS = 200;
 const PLACES_PER_PAGE = 30;
 
 export const selectPlaces = (db: Db) =>

@@ -4,6 +4,7 @@ import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { forbidden, invalidField, notFound } from '../../http/errors';
 import { lockMember } from '../connections/access';
+import { signedOut } from '../auth/sessions';
 import { findDuplicates, lockVenue, sameSlot, type ShowColumns, showColumns } from './rules';
 import type { ShowTables } from './tables';
 
@@ -106,6 +107,20 @@ export async function editShow(
   if (seen.created_by !== userId) throw forbidden('Only the person who added this show can change it.');
   const venuePlaceId = changes.venuePlaceId ?? seen.venue_id;
   const zone = await lockVenue(trx, venuePlaceId);
+  // A later start can change the status of those who attended, and members are locked before shows.
+  const attended = trx
+    .selectFrom('attendance')
+    .select('user_id')
+    .where('show_id', '=', showId)
+    .where('status', '=', 'attended');
+  if (changes.startsAt)
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', 'in', attended)
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
   // This lock also holds back new plans, so nobody joins between the check and the change.
   const stored = await show.forUpdate().executeTakeFirstOrThrow();
   const { artist, starts_local: startsAt, ends_local: endsAt, stage } = stored;
@@ -124,12 +139,26 @@ export async function editShow(
 
   const moved_from = shared ? (stored.moved_from ?? stored.starts_at) : null;
   await updateShow(trx, showId, { ...wanted, moved_from }, now);
-  const planners = await trx
+  return { audience: await plannersOf(trx, showId) };
+}
+
+export async function plannersOf(db: Db, showId: string): Promise<string[]> {
+  const planners = await db
     .selectFrom('attendance')
     .select('user_id')
     .where('show_id', '=', showId)
     .execute();
-  return { audience: planners.map(({ user_id }) => user_id) };
+  return planners.map(({ user_id }) => user_id);
+}
+
+/** Triggers on attendance lock the member and the show. Every writer takes them in that order. */
+export async function lockMember(trx: Db, userId: string): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
 }
 
 export async function setAttendance(
@@ -140,7 +169,7 @@ export async function setAttendance(
   now: Date,
 ): Promise<void> {
   await lockMember(trx, userId);
-  // The count's trigger locks the show anyway. Taking that lock first keeps one order with editShow.
+  await lockMember(trx, userId);
   const show = await trx
     .selectFrom('shows')
     .select('starts_at')

@@ -5,7 +5,6 @@ import { prepared } from '../../db/prepared';
 import { readCursor, timeAndId, toPage } from '../../http/paging';
 import { lockMember } from '../connections/access';
 import { placeJson, showJson } from './showJson';
-import { lockMember } from './writes';
 
 const ENTRIES_PER_PAGE = 30;
 
@@ -70,7 +69,6 @@ export const listJournalVenues = prepared<JournalVenue, [viewerId: string, now: 
 
 /** Run in a transaction. The other person's entry and the connection's list of shows stay. */
 export async function deleteEntry(trx: Db, userId: string, showId: string): Promise<void> {
-  await lockMember(trx, userId);
   await lockMember(trx, userId);
   await trx.selectFrom('shows').select('id').where('id', '=', showId).forNoKeyUpdate().execute();
   await trx

@@ -1,4 +1,5 @@
 import {
+  type City,
   foldName,
   id,
   type NearbyQuery,
@@ -14,7 +15,7 @@ import { readCursor, toPage } from '../../http/paging';
 import { zoneAt } from '../../time/wallClock';
 import { cellsAround, CITY_RADIUS_METERS, requireCity } from './area';
 
-export const SAME_VENUE_METERS = 200;
+const SAME_VENUE_METERS = 200;
 const PLACES_PER_PAGE = 30;
 
 export const selectPlaces = (db: Db) =>
@@ -25,6 +26,9 @@ const metersFrom = ({ lat, lng }: Pick<Place, 'lat' | 'lng'>) =>
 
 const within = (point: Pick<Place, 'lat' | 'lng'>, meters: number) =>
   sql<boolean>`(grid_cell(lat, lng) = any(${cellsAround(point, meters)}) and ${metersFrom(point)} <= ${meters})`;
+
+export const inCity = (city: City) =>
+  sql<boolean>`(city_id = ${city.id} or ${within(city, CITY_RADIUS_METERS)})`;
 
 export const venueColumns = ({ name, address, lat, lng }: PlaceInput) => ({
   name,
@@ -68,10 +72,7 @@ export async function searchPlaces(
   const sortKey = sql`not starts_with(name_key, ${key}), name_key, id`;
   const [after] = readCursor(cursor, z.tuple([id])) ?? [];
   let places = selectPlaces(db).where(sql<boolean>`strpos(name_key, ${key}) > 0`);
-  if (cityId) {
-    const city = requireCity(cityId, 'city');
-    places = places.where(sql<boolean>`(city_id = ${city.id} or ${within(city, CITY_RADIUS_METERS)})`);
-  }
+  if (cityId) places = places.where(inCity(requireCity(cityId, 'city')));
   if (after)
     places = places.where(sql<boolean>`(${sortKey}) > (select ${sortKey} from venues where id = ${after})`);
   const rows = await places

@@ -4,7 +4,6 @@ import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { forbidden, invalidField, notFound } from '../../http/errors';
 import { lockMember } from '../connections/access';
-import { signedOut } from '../auth/sessions';
 import { findDuplicates, lockVenue, sameSlot, type ShowColumns, showColumns } from './rules';
 import type { ShowTables } from './tables';
 
@@ -151,16 +150,6 @@ export async function plannersOf(db: Db, showId: string): Promise<string[]> {
   return planners.map(({ user_id }) => user_id);
 }
 
-/** Triggers on attendance lock the member and the show. Every writer takes them in that order. */
-export async function lockMember(trx: Db, userId: string): Promise<void> {
-  await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(signedOut);
-}
-
 export async function setAttendance(
   trx: Db,
   userId: string,
@@ -168,7 +157,6 @@ export async function setAttendance(
   status: AttendanceStatus | null,
   now: Date,
 ): Promise<void> {
-  await lockMember(trx, userId);
   await lockMember(trx, userId);
   const show = await trx
     .selectFrom('shows')

@@ -22,6 +22,12 @@ async function forgetReports(trx: Db, userId: string) {
   await trx.updateTable('reports').set({ details: null }).where('reporter_id', '=', userId).execute();
 }
 
+/** Deletes the records that name someone only by their email. */
+export async function forgetAddress(db: Db, email: string): Promise<void> {
+  await db.deleteFrom('emailed_codes').where('email', '=', email).execute();
+  await db.deleteFrom('pending_connections').where('visitor_email', '=', email).execute();
+}
+
 /** Resolves to who must be told, or to nothing if the account is already gone. */
 async function erase(trx: Db, id: string) {
   const account = await trx
@@ -45,7 +51,7 @@ async function erase(trx: Db, id: string) {
   await reduceConnectionsToChats(trx, id);
   await forgetReports(trx, id);
   await trx.updateTable('tags').set({ state: 'unlinked' }).where('owner_id', '=', id).execute();
-  await trx.deleteFrom('emailed_codes').where('email', '=', account.email).execute();
+  await forgetAddress(trx, account.email);
   await trx.deleteFrom('accounts').where('id', '=', id).execute();
 
   const leftIds = invitations.map(({ meetup_id }) => meetup_id);

@@ -6,7 +6,7 @@ import { Refusal } from '../../http/errors';
 import type { Routes } from '../../http/routes';
 import { sendNotice, sendPage } from '../../pages/render';
 import { redeemCode, sendCode } from '../auth/emailedCodes';
-import { deleteAccount } from './deletion';
+import { deleteAccount, forgetAddress } from './deletion';
 
 const config = { access: 'public', page: true } as const;
 const consumes = ['application/x-www-form-urlencoded'];
@@ -70,11 +70,7 @@ export const deletionPageRoutes: Routes = async (app, services) => {
         await deleteAccount(services, account.id);
         return sendNotice(reply, 'Your account is deleted', 'You are signed out on every device.');
       }
-      await db
-        .deleteFrom('pending_connections')
-        .where('visitor_email', '=', body.email)
-        .where('claimed_by', 'is', null)
-        .execute();
+      await forgetAddress(db, body.email);
       return sendNotice(
         reply,
         'No account uses this address',

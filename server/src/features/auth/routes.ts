@@ -28,15 +28,18 @@ export const authRoutes: Routes = (app, services) => {
     },
     async ({ body: { email, code }, ip }) => {
       await redeemCode(services, { email, purpose: 'sign-in', ip }, code);
-      const account = await db
-        .insertInto('accounts')
-        .values({ email, created_at: clock.now() })
-        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-        .returning(['id', 'suspended_at'])
-        .executeTakeFirstOrThrow();
-      if (account.suspended_at) throw new Refusal(403, 'suspended', 'This account is suspended.');
-      const token = await startSession(db, account.id, clock.now());
-      return { token, accountId: account.id, user: (await findMe(db, account.id)) ?? null };
+      // One transaction, so that a suspension either refuses this session or ends it.
+      const { accountId, token } = await db.transaction().execute(async (trx) => {
+        const account = await trx
+          .insertInto('accounts')
+          .values({ email, created_at: clock.now() })
+          .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+          .returning(['id', 'suspended_at'])
+          .executeTakeFirstOrThrow();
+        if (account.suspended_at) throw new Refusal(403, 'suspended', 'This account is suspended.');
+        return { accountId: account.id, token: await startSession(trx, account.id, clock.now()) };
+      });
+      return { token, accountId, user: (await findMe(db, accountId)) ?? null };
     },
   );
 

@@ -1,0 +1,63 @@
+/** Reads an operator's file, and holds what every format shares. */
+import { decodeHTMLStrict } from 'entities';
+import fs from 'node:fs';
+import { OperatorError } from '../../operatorError';
+
+const MAX_FILE_BYTES = 100_000_000;
+
+export interface ImportOptions {
+  dryRun?: boolean;
+  encoding?: string;
+  /** Each is `field=Header`. */
+  column?: string[];
+  dateOrder?: 'dmy' | 'mdy';
+  venue?: string;
+  city?: string;
+}
+
+export interface Source {
+  format: 'csv' | 'ics' | 'geojson';
+  text: string;
+}
+
+function readBytes(file: string): Buffer {
+  const stats = fs.statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
+  if (stats.size > MAX_FILE_BYTES)
+    throw new OperatorError(`${file} is over 100 MB. Split it into smaller files.`);
+  return fs.readFileSync(file);
+}
+
+function decode(bytes: Buffer, encoding: string): string {
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw new OperatorError(
+      `This file isn't ${encoding} text. Save it as UTF-8 CSV, ICS or GeoJSON, or name its encoding, ` +
+        'as in --encoding windows-1252 or --encoding utf-16le.',
+    );
+  }
+}
+
+export function readSource(file: string, { encoding = 'UTF-8' }: ImportOptions): Source {
+  const text = decode(readBytes(file), encoding).replace(/\r+\n?/g, '\n');
+  if (/^\s*BEGIN:VCALENDAR/i.test(text)) return { format: 'ics', text };
+  return { format: /^\s*\{/.test(text) ? 'geojson' : 'csv', text };
+}
+
+/** Feeds made from web pages carry HTML entities, often escaped twice. */
+export const plainText = (text: string): string =>
+  decodeHTMLStrict(decodeHTMLStrict(text)).replace(/\s+/g, ' ').trim();
+
+/** A file's text inside a message: short, and with no control characters for the terminal to obey. */
+export const quoted = (text: string): string => `"${text.slice(0, 80).replace(/\p{Cc}/gu, ' ')}"`;
+
+/** Gives the line of each position. Ask in rising order. */
+export function lineFinder(text: string): (position: number) => number {
+  let line = 1;
+  let lineEnd = text.indexOf('\n');
+  return (position) => {
+    for (; lineEnd >= 0 && lineEnd < position; line++) lineEnd = text.indexOf('\n', lineEnd + 1);
+    return line;
+  };
+}

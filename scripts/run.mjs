@@ -1,5 +1,6 @@
 /** The npm commands. Each installs and builds what it needs first. */
 import os from 'node:os';
+import { findChrome } from './chrome.mjs';
 import { buildServer, buildWeb, install, run } from './steps.mjs';
 
 const [task, ...args] = process.argv.slice(2);
@@ -56,6 +57,7 @@ const TASKS = {
   },
   async test() {
     await build();
+    if (!findChrome()) await run('playwright install chromium');
     for (const script of ['lint', 'types', 'test:api', 'test:app', 'test:browser'])
       await run(`npm run ${script}`);
   },

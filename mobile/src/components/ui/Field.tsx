@@ -1,0 +1,153 @@
+import { type Ref, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { FONTS, radius, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Column } from './layout';
+import { Press } from './Press';
+import { Text } from './Text';
+
+/** An error beside its field or form, spoken when it appears. */
+export function ErrorText({ children }: { children?: string }) {
+  useEffect(() => {
+    if (children && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+  return children ? (
+    <Text variant="small" colour="danger" role="alert">
+      {children}
+    </Text>
+  ) : null;
+}
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** Leaves the label to screen readers, where a placeholder or icon already explains the field. */
+  labelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  labelHidden,
+  error,
+  hint,
+  icon,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: FieldProps) {
+  const { colours, scheme } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const borderColor = colours[error ? 'danger' : focused ? 'accent' : 'border'];
+  return (
+    <Column gap="xs">
+      {!labelHidden && (
+        <Text variant="smallLabel" colour="secondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, { backgroundColor: colours.field, borderColor }]}>
+        {icon && <Icon name={icon} colour="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colours.muted}
+          cursorColor={colours.accent}
+          keyboardAppearance={scheme}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, props.multiline && styles.multiline, { color: colours.text }, style]}
+          {...props}
+        />
+      </View>
+      <ErrorText>{error}</ErrorText>
+      {!error && hint ? (
+        <Text variant="small" colour="muted" aria-live="polite">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function SearchField(props: FieldProps) {
+  return (
+    <Field
+      labelHidden
+      icon="search"
+      placeholder={props.label}
+      returnKeyType="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      {...props}
+    />
+  );
+}
+
+interface ChoiceFieldProps {
+  label: string;
+  value?: string;
+  placeholder: string;
+  icon?: IconName;
+  error?: string;
+  onPress(): void;
+}
+
+/** Looks like a field, and opens a picker. */
+export function ChoiceField({ label, value, placeholder, icon, error, onPress }: ChoiceFieldProps) {
+  const { colours } = useTheme();
+  return (
+    <Column gap="xs">
+      <Text variant="smallLabel" colour="secondary" aria-hidden>
+        {label}
+      </Text>
+      <Press
+        label={`${label}: ${value || placeholder}`}
+        onPress={onPress}
+        style={[
+          styles.box,
+          { backgroundColor: colours.field, borderColor: colours[error ? 'danger' : 'border'] },
+        ]}
+      >
+        {icon && <Icon name={icon} colour="muted" />}
+        <Text colour={value ? 'text' : 'muted'} style={styles.choice}>
+          {value || placeholder}
+        </Text>
+      </Press>
+      <ErrorText>{error}</ErrorText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+  },
+  // The box's border shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 49,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
+  choice: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { type Colour, useTheme } from '../../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({
+  name,
+  size = 20,
+  colour = 'secondary',
+}: {
+  name: IconName;
+  size?: number;
+  colour?: Colour;
+}) {
+  return <Ionicons name={name} size={size} color={useTheme().colours[colour]} aria-hidden />;
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { buzz, type Haptic } from '../../services/adapters/haptics';
+import { TOUCH_TARGET, useTheme } from '../../theme';
+
+const Springy = Animated.createAnimatedComponent(Pressable);
+const SPRING = { stiffness: 400, damping: 30, mass: 1 };
+
+export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): unknown;
+  haptic?: Haptic;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Under every control: a label, a role, a thumb-sized target, a haptic, and a spring unless motion is reduced. */
+export function Press({ label, onPress, haptic = 'tap', role = 'button', style, ...props }: PressProps) {
+  const { reducedMotion } = useTheme();
+  const depth = useSharedValue(0);
+  const pressed = useAnimatedStyle(() => ({
+    opacity: 1 - depth.get() * 0.2,
+    transform: [{ scale: reducedMotion ? 1 : 1 - depth.get() * 0.03 }],
+  }));
+  const sinkTo = (to: number) => depth.set(reducedMotion ? to : withSpring(to, SPRING));
+  return (
+    <Springy
+      role={role}
+      aria-label={label}
+      onPress={() => {
+        buzz(haptic);
+        onPress();
+      }}
+      onPressIn={() => sinkTo(1)}
+      onPressOut={() => sinkTo(0)}
+      style={[styles.target, style, pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

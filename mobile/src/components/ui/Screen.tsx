@@ -1,0 +1,117 @@
+/** The frame of every screen: safe areas, a header, room for the keyboard, and a body that scrolls. */
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useTheme } from '../../theme';
+import { IconButton, Spinner } from './Button';
+import { Text } from './Text';
+
+/** What the navigator adds to the screens inside it. */
+export const ScreenFrame = createContext<{ inTabs?: boolean; headerAction?: ReactNode; banner?: ReactNode }>(
+  {},
+);
+
+interface ScreenProps {
+  title?: string;
+  subtitle?: string;
+  /** A detail screen: a chevron and a small title. */
+  onBack?(): void;
+  /** A task that rose from the bottom: a close icon. */
+  onClose?(): void;
+  actions?: ReactNode;
+  /** A spinner in the header, while cached data is being refreshed. */
+  busy?: boolean;
+  /** False when the body is a list or a map, which brings its own scrolling and gutters. */
+  scroll?: boolean;
+  /** Stays in view under the body, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  actions,
+  busy,
+  scroll = true,
+  footer,
+  children,
+}: ScreenProps) {
+  const { colours } = useTheme();
+  const { inTabs, headerAction, banner } = use(ScreenFrame);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const variant = onBack ? 'label' : onClose ? 'subheading' : 'title';
+  const insets = {
+    paddingTop: top,
+    paddingBottom: inTabs ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colours.page }]}>
+      <View style={[styles.fill, insets]}>
+        {banner}
+        {title !== undefined && (
+          <View style={[styles.header, variant === 'title' && styles.largeHeader]}>
+            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+            {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+            <View style={styles.fill}>
+              <Text variant={variant} role="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" colour="secondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {busy && <Spinner label="Refreshing" />}
+            {actions}
+            {headerAction}
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={[styles.footer, { borderColor: colours.divider }]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 56,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  largeHeader: {
+    paddingLeft: space.gutter,
+    paddingRight: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  body: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

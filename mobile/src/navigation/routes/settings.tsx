@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../params';
+
+export const settingsRoutes: FeatureRoutes = {};

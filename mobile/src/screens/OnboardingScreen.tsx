@@ -1,0 +1,61 @@
+/** The profile form, then a preview of the card that others will see. */
+import type { ProfileInput } from '@music-social/core';
+import { useState } from 'react';
+import { ProfileCard } from '../components/profile/ProfileCard';
+import { ProfileFields, useProfileForm } from '../components/profile/ProfileFields';
+import { Button, Entrance, ErrorText, Screen, showRefusal, Text } from '../components/ui';
+import { asFailure } from '../services/http';
+import { accountApi, signOut } from '../store/features/account';
+import { useAppDispatch } from '../store/hooks';
+
+export function OnboardingScreen() {
+  const dispatch = useAppDispatch();
+  const profile = useProfileForm();
+  const [preview, setPreview] = useState<ProfileInput>();
+  const [problem, setProblem] = useState<string>();
+  const [save, { isLoading }] = accountApi.useSaveProfileMutation();
+
+  async function finish(values: ProfileInput) {
+    setProblem(undefined);
+    const { error } = await save(values);
+    if (!error) return;
+    if (!asFailure(error).fields) return setProblem(asFailure(error).message);
+    setPreview(undefined);
+    showRefusal(profile.form, error);
+  }
+
+  if (!preview) {
+    return (
+      <Screen
+        key="form"
+        title="Set up your card."
+        footer={
+          <Button
+            title="Preview Public Profile"
+            onPress={profile.form.handleSubmit((values) => setPreview(values))}
+          />
+        }
+      >
+        <ProfileFields {...profile} />
+        <Button title="Use Another Email" look="bare" onPress={() => dispatch(signOut())} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      key="preview"
+      title="Your public profile"
+      onBack={() => setPreview(undefined)}
+      footer={<Button title="Finish" busy={isLoading} onPress={() => finish(preview)} />}
+    >
+      <Text colour="secondary">
+        This is the card that people see when they scan your code or tap your tag. Your email and city stay
+        private.
+      </Text>
+      <Entrance>
+        <ProfileCard profile={{ ...preview, photoUrl: profile.photoUrl }} />
+      </Entrance>
+      <ErrorText>{problem}</ErrorText>
+    </Screen>
+  );
+}

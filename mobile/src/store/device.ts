@@ -1,0 +1,27 @@
+/** What belongs to this phone, whoever is signed in. */
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type AppearanceChoice = 'system' | 'light' | 'dark';
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: {
+    appearance: 'system' as AppearanceChoice,
+    online: true,
+    /** The server's clock minus the phone's, when we last heard. */
+    clockOffset: 0,
+    /** A scanned, tapped or opened link that waits to be handled, through sign-in if need be. */
+    openedLink: null as string | null,
+  },
+  reducers: {
+    appearanceChosen: (state, { payload }: PayloadAction<AppearanceChoice>) =>
+      void (state.appearance = payload),
+    networkChanged: (state, { payload }: PayloadAction<boolean>) => void (state.online = payload),
+    clockOffsetMeasured: (state, { payload }: PayloadAction<number>) => void (state.clockOffset = payload),
+    linkOpened: (state, { payload }: PayloadAction<string>) => void (state.openedLink = payload),
+    linkHandled: (state) => void (state.openedLink = null),
+  },
+});
+
+export const { appearanceChosen, networkChanged, clockOffsetMeasured, linkOpened, linkHandled } =
+  deviceSlice.actions;

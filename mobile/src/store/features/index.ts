@@ -1,0 +1,2 @@
+/** Loading a feature registers its queued writes and its reactions, so all load before the store starts. */
+import './account';

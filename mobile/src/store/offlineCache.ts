@@ -1,0 +1,88 @@
+/** Keeps server replies for a start with no signal: everything but searches, within a fixed size. */
+import type { Middleware } from '@reduxjs/toolkit';
+import { createTransform } from 'redux-persist';
+import { api } from './api';
+
+// Android reads at most 2 MB from one AsyncStorage entry, and holds 6 MB in all. The outbox has the rest.
+export const CACHE_BUDGET_BYTES = 1_500_000;
+
+type Queries = ReturnType<typeof api.reducer>['queries'];
+type Entry = NonNullable<Queries[string]>;
+
+const isSearch = (args: unknown) =>
+  typeof args === 'object' && args !== null && 'q' in args && Boolean(args.q);
+
+function isKept(entry: Entry | undefined): entry is Entry {
+  const gone = (entry?.error as { status?: number } | undefined)?.status === 404;
+  return entry?.data !== undefined && !gone && !isSearch(entry.originalArgs);
+}
+
+const sizes = new WeakMap<object, number>();
+
+function bytesOf(value: unknown): number {
+  if (typeof value !== 'object' || value === null) return 0;
+  // Storage holds JSON inside JSON, so every quote costs two bytes.
+  const bytes = sizes.get(value) ?? new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
+  sizes.set(value, bytes);
+  return bytes;
+}
+
+/** The data as it fits in `room`: whole, or the first pages of a list. */
+function fit(data: unknown, room: number): { data: unknown; bytes: number } | undefined {
+  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
+  if (!pages || !pageParams) return bytesOf(data) <= room ? { data, bytes: bytesOf(data) } : undefined;
+  let [count, bytes] = [0, 0];
+  for (const [index, page] of pages.entries()) {
+    const more = bytesOf(page) + String(pageParams[index]).length + 8;
+    // One long list may not take more than two thirds of what is left.
+    if (bytes + more > (count ? (room * 2) / 3 : room)) break;
+    [count, bytes] = [count + 1, bytes + more];
+  }
+  return count
+    ? { data: { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) }, bytes }
+    : undefined;
+}
+
+// Lists come before details, which take an ID; then the most recently fetched.
+const isDetail = (entry: Entry) => Number(typeof entry.originalArgs === 'string');
+const byWorth = (a: Entry, b: Entry) =>
+  isDetail(a) - isDetail(b) || (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0);
+
+function keepWithinBudget(queries: Queries): Queries {
+  const candidates = Object.entries(queries).filter((pair): pair is [string, Entry] => isKept(pair[1]));
+  const kept: Record<string, unknown> = {};
+  let room = CACHE_BUDGET_BYTES;
+  for (const [key, entry] of candidates.sort(([, a], [, b]) => byWorth(a, b))) {
+    const { endpointName, originalArgs, requestId, fulfilledTimeStamp } = entry;
+    const header = { status: 'fulfilled', endpointName, originalArgs, requestId, fulfilledTimeStamp };
+    const overhead = bytesOf({ [key]: header }) + 64;
+    const fitted = fit(entry.data, room - overhead);
+    if (!fitted) continue;
+    room -= fitted.bytes + overhead;
+    kept[key] = { ...header, data: fitted.data };
+  }
+  return kept as Queries;
+}
+
+export const boundedCache = createTransform(keepWithinBudget, (stored: Queries) => stored, {
+  whitelist: ['queries'],
+});
+
+const { removeQueryResult } = api.internalActions;
+
+/** RTK Query drops a reply that is stale or unwatched. We keep it: stale is better than blank with no signal. */
+export const holdKeptReplies: Middleware<object, { api: { queries: Queries } }> =
+  (store) => (next) => (action) => {
+    const held =
+      removeQueryResult.match(action) &&
+      !('forget' in action) &&
+      isKept(store.getState().api.queries[action.payload.queryCacheKey]);
+    return held ? action : next(action);
+  };
+
+/** Erases one cached reply for good, such as the chat with someone who was removed. */
+export const forget = (endpointName: string, id: string) => ({
+  type: removeQueryResult.type,
+  payload: { queryCacheKey: `${endpointName}(${JSON.stringify(id)})` },
+  forget: true,
+});

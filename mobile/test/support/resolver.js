@@ -1,0 +1,10 @@
+const resolveNative = require('@react-native/jest-preset/jest/resolver');
+
+/** Worklets has a JavaScript twin of its native runtime, which tests use. */
+module.exports = (request, options) => {
+  const isWorklets = `${options.basedir} ${request}`.includes('react-native-worklets');
+  const extensions = isWorklets
+    ? options.extensions.filter((name) => !name.includes('native'))
+    : options.extensions;
+  return resolveNative(request, { ...options, extensions });
+};

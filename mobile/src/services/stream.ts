@@ -18,12 +18,11 @@ interface Listener {
 
 /** Reports a connection that the server closed cleanly, which the library keeps to itself. */
 class ClosingSource extends EventSource<StreamEventName> {
-  declare private _xhr?: XMLHttpRequest;
-  declare onEnded?: () => void;
+  onEnded?: () => void;
 
   override open() {
     super.open();
-    this._xhr?.addEventListener('loadend', () => this.onEnded?.());
+    (this as { _xhr?: XMLHttpRequest })._xhr?.addEventListener('loadend', () => this.onEnded?.());
   }
 }
 

@@ -48,3 +48,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const report = console.error;
 console.error = (...args) =>
   /not wrapped in act|not configured to support act/.test(String(args[0])) || report(...args);
+
+for (const fake of jest.requireActual('node:fs').readdirSync(`${__dirname}/fakes`))
+  jest.requireActual(`./fakes/${fake}`);

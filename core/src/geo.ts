@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-export const latitude = z.number({ error: 'Choose a spot.' }).min(-90).max(90);
-export const longitude = z.number({ error: 'Choose a spot.' }).min(-180).max(180);
+// Within a hair of zero, the database's distance formula would underflow.
+const withoutDust = (degrees: number) => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+
+export const latitude = z.number({ error: 'Choose a spot.' }).min(-90).max(90).overwrite(withoutDust);
+export const longitude = z.number({ error: 'Choose a spot.' }).min(-180).max(180).overwrite(withoutDust);
 
 export interface Point {
   lat: number;

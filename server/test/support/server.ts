@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/config';
+import { connectDatabase, type Db } from '../../src/db/database';
 import { Refusal } from '../../src/http/errors';
 import type { App } from '../../src/http/routes';
 import type { Mail } from '../../src/mail/mailer';
@@ -31,7 +32,12 @@ export async function reservePort() {
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-export async function startServer(settings: Record<string, string> = {}, inFront?: (app: App) => void) {
+/** `fill` works on the database before any migration has run. */
+export async function startServer(
+  settings: Record<string, string> = {},
+  inFront?: (app: App) => void,
+  fill?: (db: Db) => Promise<unknown>,
+) {
   const { port, release } = await reservePort();
   const cluster = settings.DATABASE_URL ? undefined : process.env.TEST_DATABASE_URL;
   const postgres = cluster ? await postgresDatabase(cluster) : undefined;
@@ -43,13 +49,18 @@ export async function startServer(settings: Record<string, string> = {}, inFront
     DATABASE_URL: postgres?.url,
     ...settings,
   });
+  const embedded = config.databaseUrl || settings.DATA_DIR ? undefined : await inMemoryDatabase();
+  if (fill) {
+    const { db, pool } = await connectDatabase(config, embedded);
+    await fill(db).finally(() => pool.end());
+  }
   const mail: Mail[] = [];
   const clock = new MovableClock();
   const services = await openServices(config, {
     clock,
     serving: true,
     mailer: settings.SMTP_URL ? undefined : { send: async (message) => void mail.push(message) },
-    embedded: config.databaseUrl || settings.DATA_DIR ? undefined : await inMemoryDatabase(),
+    embedded,
   });
   const app = await buildApp(services, (front) => {
     addStandIn(front, mail);

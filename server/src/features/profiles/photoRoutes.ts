@@ -1,4 +1,4 @@
-import { HOUR, id, MAX_PHOTO_BYTES, noContent } from '@music-social/core';
+import { HOUR, id, MAX_PHOTO_BYTES, noContent, PHOTO_TOO_LARGE } from '@music-social/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -6,8 +6,11 @@ import type { Db } from '../../db/database';
 import { invalidField, notFound } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
-import { toProfilePhoto } from './reencode';
+import { readWithin } from '../../http/upload';
+import { tooLarge, toProfilePhoto } from './reencode';
 
+// The photo, and the form around it.
+const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 const UPLOADS = { name: 'photos', max: 60, per: HOUR };
 
 const showOnProfile = (db: Db, userId: string, photoId: string | null) =>
@@ -31,9 +34,17 @@ export const photoRoutes: Routes = async (app, { db, clock }) => {
     async (request) => {
       const { userId } = request.session;
       await spend(db, clock.now(), UPLOADS, userId);
-      const upload = request.isMultipart() && (await request.file().catch(() => undefined));
-      if (!upload) throw invalidField('photo', 'Send the photo as a multipart file.');
-      const photo = { id: randomUUID(), jpeg: await toProfilePhoto(upload) };
+      const jpeg = await readWithin(
+        request.raw,
+        MAX_UPLOAD_BYTES,
+        () => tooLarge(PHOTO_TOO_LARGE),
+        async () => {
+          const upload = request.isMultipart() && (await request.file().catch(() => undefined));
+          if (!upload) throw invalidField('photo', 'Send the photo as a multipart file.');
+          return toProfilePhoto(upload);
+        },
+      );
+      const photo = { id: randomUUID(), jpeg };
       return db.transaction().execute(async (trx) => {
         await showOnProfile(trx, userId, photo.id);
         return trx

@@ -6,7 +6,8 @@ import { invalidField, Refusal } from '../../http/errors';
 export const PHOTO_SIDE = 384;
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff']);
 
-const tooLarge = (message: string) => new Refusal(413, 'too_large', message, { fields: { photo: message } });
+export const tooLarge = (message: string) =>
+  new Refusal(413, 'too_large', message, { fields: { photo: message } });
 const unreadable = (): never => {
   throw invalidField('photo', "That file isn't a photo we can read. Choose a JPEG, PNG or WebP.");
 };

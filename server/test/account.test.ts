@@ -119,7 +119,7 @@ test('the other side keeps the chat, read-only, unless a block had hidden it', a
   expect(await tablesHolding('secret message')).toEqual([]);
 });
 
-test('two people can delete at once, mid-chat, and leave nothing', async () => {
+test('two people can delete at once, mid-chat, and leave nothing', { repeats: 4 }, async () => {
   const pair = await Promise.all([server.signUp('One'), server.signUp('Two')]);
   const thread = `/connections/${(await connect(pair[0], pair[1])).id}/messages`;
   await ok(pair[0].post(thread, { body: 'Farewell' }));

@@ -5,6 +5,26 @@ import type { Services } from '../../services';
 import { announce, announceGone } from '../meetups/announce';
 import { membersOf, wholeMeetups } from '../meetups/queries';
 
+/** In the order that other writers lock. From here on nobody can connect with, write to or invite them. */
+async function lockEverything(trx: Db, userId: string) {
+  await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+  const planned = trx.selectFrom('attendance').select('show_id').where('user_id', '=', userId);
+  await trx
+    .selectFrom('shows')
+    .select('id')
+    .where('id', 'in', planned)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await trx
+    .selectFrom('connections')
+    .select('id')
+    .where((row) => row.or({ user_a: userId, user_b: userId }))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
 /** A connection outlives the account only as a chat that the other side can read today. */
 async function reduceConnectionsToChats(trx: Db, userId: string) {
   await sql`delete from meetings where scanner_id = ${userId} or owner_id = ${userId}
@@ -37,8 +57,7 @@ async function erase(trx: Db, id: string) {
     .forUpdate()
     .executeTakeFirst();
   if (!account) return undefined;
-  // From here on nobody can connect with them, write to them or invite them.
-  await trx.selectFrom('users').select('id').where('id', '=', id).forUpdate().execute();
+  await lockEverything(trx, id);
 
   const edges = await trx.selectFrom('edges').selectAll().where('member_id', '=', id).execute();
   const hosted = await wholeMeetups(trx).where('m.creator_id', '=', id).execute();

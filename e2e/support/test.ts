@@ -6,7 +6,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
-import { savedSession } from '../../mobile/test/support/savedSession';
+import { savedSession } from './savedSession';
 import type { Member } from '../../server/test/support/client';
 import { startServer, type TestServer } from '../../server/test/support/server';
 import { PHONE } from './browser';

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Visitor } from '../../../server/test/support/client';
 import { App } from '../../App';
-import { savedSession } from './savedSession';
+import { savedSession } from '../../../e2e/support/savedSession';
 
 export const server = new Visitor(process.env.TEST_SERVER_URL);
 

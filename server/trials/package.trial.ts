@@ -50,7 +50,7 @@ test.each(Object.entries(SOURCES))(
       `${meetup}/card.png`,
       `${meetup}/event.ics`,
     ])
-      await ok(node.get(page));
+      await ok(mira.get(page));
     expect(await node.kill('SIGTERM')).toBe(0);
   },
 );

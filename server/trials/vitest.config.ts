@@ -2,11 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // The quick trials leave out the bad-input test, which npm test has already run briefly.
-    include: [
-      'server/trials/*.trial.ts',
-      ...(process.env.QUICK_TRIALS ? [] : ['server/test/badInput.test.ts']),
-    ],
+    // The quick trials leave out the bad-input tests, which npm test has already run briefly.
+    include: ['server/trials/*.trial.ts', ...(process.env.QUICK_TRIALS ? [] : ['server/test/bad*.test.ts'])],
     fileParallelism: false,
     reporters: 'verbose',
     testTimeout: 15 * 60_000,

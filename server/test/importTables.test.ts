@@ -62,7 +62,7 @@ test('GeoJSON gives points, the middles of outlines and addresses, and updates t
             ],
           ],
         ),
-        feature({}, 'Point', [13, 47]),
+        feature({}, 'Point', ['13', '47']),
       ],
     }).replaceAll('{"type":"Feature"', '\n$&');
   expect(await venues(file('Gasse'))).toMatchObject({
@@ -90,6 +90,9 @@ test('an escaped title and its plain form are one show', async () => {
   const { take, listed } = await newVenue();
   await take('title,start\nA &#038; B,2031-04-03 20:00');
   expect(await take('title,start\nA & B,2031-04-03 20:00')).toMatchObject({ added: 0, unchanged: 1 });
+  expect(await take('title,start\n<b>A</b> &amp;amp; B,２０３１-04-03 20:00')).toMatchObject({
+    unchanged: 1,
+  });
   expect(await listed()).toMatchObject([{ artist: 'A & B', startsAt: '2031-04-03T20:00:00+02:00' }]);
 });
 
@@ -219,4 +222,13 @@ test('a hall that two lists pinned apart takes shows where its others are', asyn
   await addShow(sam, { venuePlaceId: used.id });
   await shows('artist,venue,start\nIniko,Keswick,2031-05-01 20:00');
   expect((await ok(sam.get(`/shows?venue=${used.id}&q=iniko`))).items).toHaveLength(1);
+});
+
+test("a spreadsheet's whole day number is midnight, unless another column has the time", async () => {
+  const { take, listed } = await newVenue();
+  await take('act,start,time,end\nLate,46480.958333,,46481\nNext,46481,20:00,');
+  expect(await listed()).toMatchObject([
+    { startsAt: '2027-04-03T23:00:00+02:00', endsAt: '2027-04-04T00:00:00+02:00' },
+    { startsAt: '2027-04-04T20:00:00+02:00', endsAt: null },
+  ]);
 });

@@ -57,7 +57,7 @@ export function locate<Field extends string>(
 }
 
 function readDegrees(text: string, [positive, negative]: string, limit: number): number {
-  const tidy = text.replace(/[\s°]/g, '').replace('−', '-').replace(',', '.').toUpperCase();
+  const tidy = text.normalize('NFKC').replace(/[\s°]/g, '').replace('−', '-').replace(',', '.').toUpperCase();
   const [, digits, side] =
     new RegExp(`^([+-]?(?:\\d+(?:\\.\\d*)?|\\.\\d+)(?:E[+-]?\\d+)?)([${positive}${negative}]?)$`).exec(
       tidy,

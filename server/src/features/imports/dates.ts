@@ -89,7 +89,7 @@ function readSerial(days: number): Reading {
   const moment = SPREADSHEET_EPOCH.plus({ minutes: Math.round(days * 24 * 60) });
   return {
     date: days >= 1 ? moment.toFormat('yyyy-MM-dd') : undefined,
-    time: Number.isInteger(days) ? undefined : moment.toFormat('HH:mm:ss'),
+    time: moment.toFormat('HH:mm:ss'),
   };
 }
 
@@ -101,6 +101,7 @@ export function readDateTime(cell: string | undefined, order: DateOrder): Readin
   if (cell.length > LONGEST) throw unreadable();
   if (/^(\d{5}([.,]\d+)?|0[.,]\d{3,})$/.test(cell)) return readSerial(Number(cell.replace(',', '.')));
   const text = cell
+    .normalize('NFKC')
     .replace(/^(\d{8}T\d\d)(\d\d)(\d\d)/, '$1:$2:$3')
     .replace(WEEKDAY, ' ')
     .replace(/\bnoon\b/i, '12:00')

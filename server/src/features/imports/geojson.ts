@@ -19,10 +19,14 @@ const Feature = z.object({
 
 const DEEPEST_NESTING = 3;
 
+// Files converted from a spreadsheet often quote their numbers.
+const isNumeric = (value: unknown) =>
+  typeof value === 'number' || (typeof value === 'string' && value.trim() !== '');
+
 function positionsIn(coordinates: unknown, depth = 0): [lng: number, lat: number][] {
   if (!Array.isArray(coordinates) || depth > DEEPEST_NESTING) return [];
   const [lng, lat] = coordinates as unknown[];
-  if (typeof lng === 'number' && typeof lat === 'number') return [[lng, lat]];
+  if (isNumeric(lng) && isNumeric(lat)) return [[Number(lng), Number(lat)]];
   return coordinates.flatMap((part) => positionsIn(part, depth + 1));
 }
 

@@ -63,7 +63,8 @@ function readDates(cells: Cells, order: ImportOptions['dateOrder']): ListedDate 
       if (found.date && found.time) break;
       const next = readDateTime(cells[field], order);
       // A spreadsheet writes a bare date with 00:00 after it.
-      const isBareDate = field.endsWith('ate') && next.time === MIDNIGHT && !next.offset;
+      const isDateColumn = field === 'date' || field === 'endDate' || (field === 'start' && cells.time);
+      const isBareDate = isDateColumn && next.time === MIDNIGHT && !next.offset;
       found = { ...(found.time || isBareDate ? found : next), date: found.date ?? next.date };
     }
     return found;

@@ -45,9 +45,14 @@ export function readSource(file: string, { encoding = 'UTF-8' }: ImportOptions):
   return { format: /^\s*\{/.test(text) ? 'geojson' : 'csv', text };
 }
 
-/** Feeds made from web pages carry HTML entities, often escaped twice. */
+// Only real tags go, so that a name such as `<3` or `<code>` survives.
+const MARKUP = /<\/?(?:a|b|i|u|em|strong|span|small)(?:\s[^<>]*)?>/gi;
+
+/** Feeds made from web pages carry tags and entities, the entities often escaped twice. */
 export const plainText = (text: string): string =>
-  decodeHTMLStrict(decodeHTMLStrict(text)).replace(/\s+/g, ' ').trim();
+  decodeHTMLStrict(decodeHTMLStrict(text.replace(MARKUP, '')))
+    .replace(/(?:<br ?\/?>|[\s\p{Cc}])+/giu, ' ')
+    .trim();
 
 /** A file's text inside a message: short, and with no control characters for the terminal to obey. */
 export const quoted = (text: string): string => `"${text.slice(0, 80).replace(/\p{Cc}/gu, ' ')}"`;

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { checkScreen } from './support/checkScreen';
 import { fillProfile, signIn } from './support/signUp';
 import { button, expect, field, test, text } from './support/test';
 
@@ -8,6 +9,8 @@ test('acceptance 1: a new user signs up, and the preview matches the saved profi
 }) => {
   const taken = await server.signUp();
   const page = await phone();
+  await field(page, 'Email').waitFor();
+  await checkScreen(page, 'welcome');
   await signIn(page, server, 'zoe@example.com');
 
   await button(page, 'Preview Public Profile').click();
@@ -28,13 +31,16 @@ test('acceptance 1: a new user signs up, and the preview matches the saved profi
     .toBuffer();
   await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Change Photo')).toBeVisible();
+  await checkScreen(page, 'onboarding');
 
   await button(page, 'Preview Public Profile').click();
   const card = page.getByTestId('profile-card');
   const previewed = { words: await card.innerText(), photo: await card.locator('img').getAttribute('src') };
+  await checkScreen(page, 'preview');
   await button(page, 'Finish').click();
   await expect(page.getByRole('tab', { name: 'Shows' })).toHaveAttribute('aria-selected', 'true');
 
+  await checkScreen(page, 'first-tab');
   const { body: saved } = await server.get('/users/zoe_o');
   expect(saved).toMatchObject({
     displayName: 'Zoë Okafor',
@@ -54,6 +60,7 @@ test('the home city comes from location, or by hand when that is denied', async 
   await button(page, /^Home city/).click();
   await button(page, 'Use My Location').click();
   await expect(text(page, 'Search for your city instead.')).toBeVisible();
+  await checkScreen(page, 'city');
   await page.context().grantPermissions(['geolocation']);
   await button(page, 'Use My Location').click();
   await expect(button(page, 'Home city: London, England, GB')).toBeVisible();

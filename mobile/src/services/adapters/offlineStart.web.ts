@@ -1,0 +1,4 @@
+/** Browsers offer service workers only on https and localhost. */
+export function prepareOfflineStart(): void {
+  navigator.serviceWorker?.register('/app/offline-worker.js').catch(() => undefined);
+}

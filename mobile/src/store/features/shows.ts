@@ -1,0 +1,70 @@
+import type {
+  ArtistSuggestion,
+  Attendee,
+  Page,
+  Place,
+  PlaceInput,
+  Show,
+  ShowChanges,
+  ShowDetail,
+  ShowInput,
+  ShowsQuery,
+} from '@music-social/core';
+import { toast } from '../../services/toasts';
+import { api, PAGED } from '../api';
+import { onStreamEvent } from '../reactions';
+
+export type ShowFilters = Omit<ShowsQuery, 'cursor'>;
+
+const page = (url: string, cursor: string | null, params?: object) => ({
+  url,
+  params: { ...params, cursor: cursor ?? undefined },
+});
+
+export const showsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    shows: build.infiniteQuery<Page<Show>, ShowFilters, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ queryArg, pageParam }) => page('/shows', pageParam, queryArg),
+      providesTags: (_data, _error, { mine }) => ['Shows', 'Connections', mine ? 'Plans' : null],
+    }),
+    plans: build.infiniteQuery<Page<Show>, void, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ pageParam }) => page('/me/plans', pageParam),
+      providesTags: ['Shows', 'Plans'],
+    }),
+    show: build.query<ShowDetail, string>({
+      query: (id) => `/shows/${id}`,
+      providesTags: ['Shows', 'Plans', 'Connections'],
+    }),
+    attendees: build.infiniteQuery<Page<Attendee>, string, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ queryArg: id, pageParam }) => page(`/shows/${id}/attendees`, pageParam, { strangers: true }),
+      providesTags: ['Shows', 'Connections', 'Blocks'],
+    }),
+    artistSuggestions: build.query<Page<ArtistSuggestion>, { q: string }>({
+      query: (params) => ({ url: '/artists', params }),
+    }),
+    venues: build.infiniteQuery<Page<Place>, { q?: string; city: string }, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ queryArg, pageParam }) => page('/places', pageParam, queryArg),
+    }),
+    addVenue: build.mutation<Place, PlaceInput>({
+      query: (data) => ({ method: 'POST', url: '/places', data }),
+    }),
+    addShow: build.mutation<Show, ShowInput>({
+      query: (data) => ({ method: 'POST', url: '/shows', data }),
+      invalidatesTags: (added) => (added ? ['Shows'] : []),
+    }),
+    changeShow: build.mutation<ShowDetail, ShowChanges & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/shows/${id}`, data }),
+      invalidatesTags: (changed) => (changed ? ['Shows', 'Journal'] : []),
+    }),
+  }),
+});
+
+onStreamEvent('show', ({ id, artist, cancelled }, { dispatch, getState }) => {
+  dispatch(api.util.invalidateTags(['Shows', 'Journal']));
+  if (showsApi.endpoints.show.select(id)(getState()).data?.canEdit) return;
+  toast(cancelled ? `${artist} is cancelled.` : `The details of ${artist} changed.`, 'warning');
+});

@@ -1,2 +1,4 @@
 /** Loading a feature registers its queued writes and its reactions, so all load before the store starts. */
 import './account';
+import './plans';
+import './shows';

@@ -2,3 +2,5 @@
 import './account';
 import './plans';
 import './shows';
+import './parting';
+import './people';

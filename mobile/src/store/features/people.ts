@@ -1,0 +1,97 @@
+/** Connections: the list, each one's detail, and private notes. */
+import {
+  type Connection,
+  type ConnectionRow,
+  type MeetingInput,
+  MINUTE,
+  type Page,
+} from '@music-social/core';
+import { api, PAGED } from '../api';
+import { defineWrite } from '../outbox/writes';
+import { onAction, onStreamEvent } from '../reactions';
+import type { Thunk } from '../types';
+
+/** The arguments of the whole list, which is kept for offline use. */
+export const EVERYONE = { q: '' };
+
+export const peopleApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    people: build.infiniteQuery<Page<ConnectionRow>, { q: string }, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/connections',
+        params: { q: queryArg.q || undefined, cursor: pageParam },
+      }),
+      providesTags: ['Connections'],
+    }),
+    connection: build.query<Connection, string>({
+      query: (id) => `/connections/${id}`,
+      providesTags: (_result, _error, id) => [{ type: 'Connections', id }],
+    }),
+    setMeetingShow: build.mutation<Connection, MeetingInput & { id: string; meetingId: string }>({
+      query: ({ id, meetingId, showId }) => ({
+        method: 'PUT',
+        url: `/connections/${id}/meetings/${meetingId}`,
+        data: { showId },
+      }),
+      invalidatesTags: (saved) => (saved ? ['Shows', 'Plans'] : []),
+    }),
+  }),
+});
+
+export const selectEveryone = peopleApi.endpoints.people.select(EVERYONE);
+
+/** Changes the cached list in place, which spares fetching its every page again. */
+export const editPeople =
+  (edit: (pages: Page<ConnectionRow>[]) => void): Thunk =>
+  (dispatch, getState) => {
+    dispatch(peopleApi.util.updateQueryData('people', EVERYONE, ({ pages }) => edit(pages)));
+    // A reply on its way may be older than this change.
+    const { isLoading, data } = selectEveryone(getState());
+    if (isLoading || !data) dispatch(api.util.invalidateTags(['Connections']));
+  };
+
+export function dropRow(pages: Page<ConnectionRow>[], personId: string): void {
+  for (const page of pages) page.items = page.items.filter(({ person }) => person.id !== personId);
+}
+
+const cacheDetail = (connection: Connection) =>
+  peopleApi.util.upsertQueryEntries([{ endpointName: 'connection', arg: connection.id, value: connection }]);
+
+/** Puts a new or changed connection in the list and the detail cache. */
+export const connectionReceived =
+  (connection: Connection): Thunk =>
+  (dispatch, getState) => {
+    const { id, person, sharedArtists, shows, meetings } = connection;
+    const row = { id, person, sharedArtistCount: sharedArtists.length, lastShow: shows[0] ?? null };
+    const now = Date.now() + getState().device.clockOffset;
+    const justMet = meetings.some(({ metAt }) => now - Date.parse(metAt) < MINUTE);
+    dispatch(cacheDetail(connection));
+    dispatch(
+      editPeople((pages) => {
+        const listed = pages.flatMap(({ items }) => items).find((other) => other.id === id);
+        if (listed && !justMet) return void Object.assign(listed, row);
+        dropRow(pages, person.id);
+        pages[0]?.items.unshift(row);
+      }),
+    );
+    dispatch(api.util.invalidateTags(['Journal']));
+  };
+
+export const noteWrite = defineWrite<{ connectionId: string; name: string; text: string }, Connection>({
+  kind: 'note',
+  key: ({ connectionId }) => connectionId,
+  request: ({ connectionId, text }) => ({
+    method: 'PUT',
+    url: `/connections/${connectionId}/note`,
+    data: { text },
+  }),
+  describe: ({ name }) => `Note about ${name}`,
+  onSent: (connection, _item, { dispatch }) => dispatch(cacheDetail(connection)),
+});
+
+onStreamEvent('connection', (connection, { dispatch }) => dispatch(connectionReceived(connection)));
+
+onAction(peopleApi.endpoints.setMeetingShow.matchFulfilled, ({ payload }, { dispatch }) =>
+  dispatch(connectionReceived(payload)),
+);

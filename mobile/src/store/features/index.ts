@@ -4,3 +4,5 @@ import './plans';
 import './shows';
 import './parting';
 import './people';
+import './chat';
+import './reports';

@@ -1,0 +1,8 @@
+import type { ReportInput, ReportReceipt } from '@music-social/core';
+import { defineWrite } from '../outbox/writes';
+
+export const reportWrite = defineWrite<ReportInput, ReportReceipt>({
+  kind: 'report',
+  request: (report, id) => ({ method: 'POST', url: '/reports', data: { ...report, id } }),
+  describe: ({ subject }) => `Report of a ${subject}`,
+});

@@ -1,0 +1,30 @@
+/** The part of a chat that the phone holds. */
+import type { Message } from '@music-social/core';
+
+export interface Thread {
+  /** Oldest first. */
+  messages: Message[];
+  /** Nothing up to here is missing. Stream events never raise it, since they can skip. */
+  fetchedSeq: number;
+  /** The cursor for earlier messages. */
+  older: string | null;
+}
+
+export const emptyThread = (): Thread => ({ messages: [], fetchedSeq: 0, older: null });
+
+/** Adds what is new and notes what was read. Other messages keep their identity, so their rows do not redraw. */
+export function addMessages(thread: Thread, arrivals: Message[]): void {
+  const held = new Map(thread.messages.map((message) => [message.id, message]));
+  for (const arrival of arrivals) {
+    const known = held.get(arrival.id);
+    if (known) known.readAt ??= arrival.readAt;
+    else held.set(arrival.id, arrival);
+  }
+  if (held.size > thread.messages.length) thread.messages = [...held.values()].sort((a, b) => a.seq - b.seq);
+}
+
+/** Where catching up starts: after the last fetch, or before our oldest message that may since have been read. */
+export function catchUpPoint({ messages, fetchedSeq }: Thread, myId: string | null): number {
+  const unread = messages.find(({ senderId, readAt }) => senderId === myId && !readAt);
+  return Math.min(fetchedSeq, unread ? unread.seq - 1 : Infinity);
+}

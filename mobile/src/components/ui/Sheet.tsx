@@ -1,4 +1,4 @@
-/** The one place that uses react-native-modal. */
+/** Every bottom sheet, over react-native-modal. */
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';

@@ -1,0 +1,15 @@
+import type { Point } from '@music-social/core';
+import { Linking, Platform } from 'react-native';
+import { toast } from '../toasts';
+
+/** Hands the spot to the phone's own maps app, or to OpenStreetMap in a browser. */
+export function openDirections({ lat, lng }: Point, label: string): void {
+  // Android's label ends at the first closing bracket.
+  const name = encodeURIComponent(label.replace(/[()]/g, ''));
+  const url = Platform.select({
+    ios: `https://maps.apple.com/?ll=${lat},${lng}&q=${name}`,
+    android: `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
+    default: `https://www.openstreetmap.org/directions?to=${lat},${lng}`,
+  });
+  Linking.openURL(url).catch(() => toast('This phone has no maps app to give directions.', 'warning'));
+}

@@ -1,0 +1,3 @@
+export const canDrawMap = (): boolean => true;
+
+export const HAS_SATELLITE_VIEW: boolean = false;

@@ -1,6 +1,7 @@
 /** The profile form, then a preview of the card that others will see. */
 import type { ProfileInput } from '@music-social/core';
 import { useState } from 'react';
+import { ClaimChoices, useClaimChoices } from '../components/people/ClaimChoices';
 import { ProfileCard } from '../components/profile/ProfileCard';
 import { ProfileFields, useProfileForm } from '../components/profile/ProfileFields';
 import { Button, Entrance, ErrorText, Screen, showRefusal, Text } from '../components/ui';
@@ -14,9 +15,12 @@ export function OnboardingScreen() {
   const [preview, setPreview] = useState<ProfileInput>();
   const [problem, setProblem] = useState<string>();
   const [save, { isLoading }] = accountApi.useSaveProfileMutation();
+  const claims = useClaimChoices();
 
   async function finish(values: ProfileInput) {
     setProblem(undefined);
+    const obstacle = await claims.settle();
+    if (obstacle) return setProblem(obstacle);
     const { error } = await save(values);
     if (!error) return;
     if (!asFailure(error).fields) return setProblem(asFailure(error).message);
@@ -46,7 +50,7 @@ export function OnboardingScreen() {
       key="preview"
       title="Your public profile"
       onBack={() => setPreview(undefined)}
-      footer={<Button title="Finish" busy={isLoading} onPress={() => finish(preview)} />}
+      footer={<><ErrorText>{problem}</ErrorText><Button title="Finish" busy={isLoading || claims.settling} onPress={() => finish(preview)} /></>}
     >
       <Text colour="secondary">
         This is the card that people see when they scan your code or tap your tag. Your email and city stay
@@ -55,7 +59,7 @@ export function OnboardingScreen() {
       <Entrance>
         <ProfileCard profile={{ ...preview, photoUrl: profile.photoUrl }} />
       </Entrance>
-      <ErrorText>{problem}</ErrorText>
+      <ClaimChoices {...claims} />
     </Screen>
   );
 }

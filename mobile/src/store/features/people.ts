@@ -6,10 +6,11 @@ import {
   MINUTE,
   type Page,
 } from '@music-social/core';
+import { createSelector } from '@reduxjs/toolkit';
 import { api, PAGED } from '../api';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
-import type { Thunk } from '../types';
+import type { RootState, Thunk } from '../types';
 
 /** The arguments of the whole list, which is kept for offline use. */
 export const EVERYONE = { q: '' };
@@ -40,6 +41,14 @@ export const peopleApi = api.injectEndpoints({
 });
 
 export const selectEveryone = peopleApi.endpoints.people.select(EVERYONE);
+
+/** The connections whose detail is on the phone, by ID. */
+export const selectCachedConnections = createSelector([(state: RootState) => state.api.queries], (queries) => {
+  const details = Object.values(queries).flatMap((entry) =>
+    entry?.endpointName === 'connection' && entry.data ? [entry.data as Connection] : [],
+  );
+  return new Map(details.map((connection) => [connection.id, connection]));
+});
 
 /** Changes the cached list in place, which spares fetching its every page again. */
 export const editPeople =

@@ -1,0 +1,30 @@
+import type { ConnectionRow } from '@music-social/core';
+import { View } from 'react-native';
+import { useUnread } from '../../hooks/useUnread';
+import { showLine } from '../../utils/showLine';
+import { counted } from '../../utils/words';
+import { Avatar, Badge, Icon, Row } from '../ui';
+
+export function PersonRow({ row, onPress }: { row: ConnectionRow; onPress(): void }) {
+  const { id, person, sharedArtistCount, lastShow } = row;
+  const unread = useUnread(id);
+  const details = [counted(sharedArtistCount, 'shared artist'), lastShow && showLine(lastShow)];
+  return (
+    <Row
+      leading={<Avatar person={person} />}
+      title={person.displayName}
+      details={details}
+      label={[person.displayName, unread && counted(unread, 'unread message'), ...details].filter(Boolean).join(', ')}
+      trailing={
+        unread ? (
+          <View>
+            <Badge title={String(unread)} icon="chatbubble" colour="accent" />
+          </View>
+        ) : (
+          <Icon name="chevron-forward" size={16} colour="muted" />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

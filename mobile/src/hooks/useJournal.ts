@@ -15,7 +15,9 @@ export function useJournal(venue?: string) {
   const marked = [...unsentPlans.values()]
     .filter(({ status }) => status === 'attended')
     .map(({ show }): JournalEntry => ({ show, people: [] }));
-  const byShow = new Map([...marked, ...itemsOf(query.currentData ?? whole)].map((entry) => [entry.show.id, entry]));
+  const byShow = new Map(
+    [...marked, ...itemsOf(query.currentData ?? whole)].map((entry) => [entry.show.id, entry]),
+  );
   const entries = [...byShow.values()]
     .filter(({ show }) => !venue || show.venuePlaceId === venue)
     .map(({ show, people }) => ({ show, people: people.filter(({ id }) => !hidden.has(id)) }))

@@ -27,7 +27,10 @@ export function usePeopleSearch(text: string) {
 
   function matches({ id, person, lastShow }: ConnectionRow) {
     const detail = details.get(id);
-    const artists = [...(detail?.person.favouriteArtists ?? []), ...(detail?.shows ?? []).map((show) => show.artist)];
+    const artists = [
+      ...(detail?.person.favouriteArtists ?? []),
+      ...(detail?.shows ?? []).map((show) => show.artist),
+    ];
     return matchesAny([person.displayName, person.handle, lastShow?.artist, ...artists], text);
   }
   const partial = q === text && search.isError;

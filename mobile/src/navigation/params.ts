@@ -15,6 +15,7 @@ export type StackParams = {
   Tag: undefined;
 
   Connection: { id: string };
+  PastShow: undefined;
 
   Show: { id: string };
   /** `editId` corrects a show; `attended` adds a past one for the journal. */

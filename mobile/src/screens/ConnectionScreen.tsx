@@ -8,7 +8,18 @@ import { PartingSheet } from '../components/people/PartingSheet';
 import { PrivateNote } from '../components/people/PrivateNote';
 import { ProfileCard } from '../components/profile/ProfileCard';
 import { ReportSheet } from '../components/ReportSheet';
-import { Badge, Button, EmptyState, Icon, Inline, Loaded, Row, Screen, Section, Text } from '../components/ui';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Icon,
+  Inline,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../components/ui';
 import { useHiddenPeople, usePeople } from '../hooks/usePeople';
 import { useUnread } from '../hooks/useUnread';
 import { asFailure } from '../services/http';
@@ -24,14 +35,25 @@ interface ConnectionScreenProps {
   onOpenMeetup(id: string): void;
 }
 
-const outlineOf = ({ id, person, lastShow }: ConnectionRow): Pick<Connection, 'id' | 'person' | 'shows' | 'meetings'> => ({
+const outlineOf = ({
+  id,
+  person,
+  lastShow,
+}: ConnectionRow): Pick<Connection, 'id' | 'person' | 'shows' | 'meetings'> => ({
   id,
   person: { ...person, bio: '', favouriteArtists: [] },
   shows: lastShow ? [lastShow] : [],
   meetings: [],
 });
 
-export function ConnectionScreen({ id, onBack, onMessage, onPlanMeetup, onOpenShow, onOpenMeetup }: ConnectionScreenProps) {
+export function ConnectionScreen({
+  id,
+  onBack,
+  onMessage,
+  onPlanMeetup,
+  onOpenShow,
+  onOpenMeetup,
+}: ConnectionScreenProps) {
   const query = peopleApi.useConnectionQuery(id);
   const row = usePeople().find((other) => other.id === id);
   const hidden = useHiddenPeople();
@@ -40,12 +62,17 @@ export function ConnectionScreen({ id, onBack, onMessage, onPlanMeetup, onOpenSh
 
   const detail = query.currentData;
   const known = detail ?? (row && outlineOf(row));
-  const ended = (query.error && asFailure(query.error).status === 404) || (known && hidden.has(known.person.id));
+  const ended =
+    (query.error && asFailure(query.error).status === 404) || (known && hidden.has(known.person.id));
   if (ended || !known) {
     return (
       <Screen title="Connection" onBack={onBack}>
         {ended ? (
-          <EmptyState icon="person-outline" message="This connection has ended." action={{ title: 'Go Back', onPress: onBack }} />
+          <EmptyState
+            icon="person-outline"
+            message="This connection has ended."
+            action={{ title: 'Go Back', onPress: onBack }}
+          />
         ) : (
           <Loaded query={query}>{() => null}</Loaded>
         )}
@@ -60,8 +87,19 @@ export function ConnectionScreen({ id, onBack, onMessage, onPlanMeetup, onOpenSh
     <Screen title="Connection" onBack={onBack} busy={query.isFetching}>
       <ProfileCard profile={person} />
       <Inline wrap>
-        <Button title={unread ? `Message (${unread})` : 'Message'} icon="chatbubble-outline" onPress={onMessage} style={styles.action} />
-        <Button title="Plan Meetup" icon="location-outline" look="outlined" onPress={() => onPlanMeetup(person.id)} style={styles.action} />
+        <Button
+          title={unread ? `Message (${unread})` : 'Message'}
+          icon="chatbubble-outline"
+          onPress={onMessage}
+          style={styles.action}
+        />
+        <Button
+          title="Plan Meetup"
+          icon="location-outline"
+          look="outlined"
+          onPress={() => onPlanMeetup(person.id)}
+          style={styles.action}
+        />
       </Inline>
       <Section title={counted(sharedCount, 'shared artist')}>
         {!sharedCount && (
@@ -71,7 +109,9 @@ export function ConnectionScreen({ id, onBack, onMessage, onPlanMeetup, onOpenSh
         )}
         {Boolean(detail?.sharedArtists.length) && (
           <Inline wrap style={styles.artists}>
-            {detail?.sharedArtists.map((artist) => <Badge key={artist} title={artist} colour="accent" />)}
+            {detail?.sharedArtists.map((artist) => (
+              <Badge key={artist} title={artist} colour="accent" />
+            ))}
           </Inline>
         )}
       </Section>
@@ -79,16 +119,45 @@ export function ConnectionScreen({ id, onBack, onMessage, onPlanMeetup, onOpenSh
       {detail ? (
         <PrivateNote connection={detail} />
       ) : (
-        query.isError && <EmptyState icon="cloud-offline-outline" message="Couldn’t load the rest of their profile or your note." action={{ title: 'Try Again', onPress: query.refetch }} />
+        query.isError && (
+          <EmptyState
+            icon="cloud-offline-outline"
+            message="Couldn’t load the rest of their profile or your note."
+            action={{ title: 'Try Again', onPress: query.refetch }}
+          />
+        )
       )}
       <UpcomingMeetups personId={person.id} onOpen={onOpenMeetup} />
       <View>
-        <Row title="Remove" leading={<Icon name="person-remove-outline" />} onPress={() => setSheet('remove')} />
-        <Row title="Block" colour="danger" leading={<Icon name="ban-outline" colour="danger" />} onPress={() => setSheet('block')} />
-        <Row title="Report" colour="danger" leading={<Icon name="flag-outline" colour="danger" />} onPress={() => setSheet('report')} />
+        <Row
+          title="Remove"
+          leading={<Icon name="person-remove-outline" />}
+          onPress={() => setSheet('remove')}
+        />
+        <Row
+          title="Block"
+          colour="danger"
+          leading={<Icon name="ban-outline" colour="danger" />}
+          onPress={() => setSheet('block')}
+        />
+        <Row
+          title="Report"
+          colour="danger"
+          leading={<Icon name="flag-outline" colour="danger" />}
+          onPress={() => setSheet('report')}
+        />
       </View>
-      <PartingSheet action={sheet === 'report' ? undefined : sheet} person={person} connectionId={id} onClose={close} onDone={onBack} />
-      <ReportSheet target={sheet === 'report' ? { subject: 'member', id: person.id } : undefined} onClose={close} />
+      <PartingSheet
+        action={sheet === 'report' ? undefined : sheet}
+        person={person}
+        connectionId={id}
+        onClose={close}
+        onDone={onBack}
+      />
+      <ReportSheet
+        target={sheet === 'report' ? { subject: 'member', id: person.id } : undefined}
+        onClose={close}
+      />
     </Screen>
   );
 }

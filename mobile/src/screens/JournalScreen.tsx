@@ -22,7 +22,11 @@ export function JournalScreen({ onAddPastShow, ...open }: JournalScreenProps) {
   const empty = (
     <EmptyState
       icon="book-outline"
-      message={venue ? `No shows at ${venue.name} in your journal.` : 'No shows in your journal yet. Start with one you’ll never forget.'}
+      message={
+        venue
+          ? `No shows at ${venue.name} in your journal.`
+          : 'No shows in your journal yet. Start with one you’ll never forget.'
+      }
       action={{ title: 'Add a Past Show', onPress: onAddPastShow }}
     />
   );
@@ -32,10 +36,21 @@ export function JournalScreen({ onAddPastShow, ...open }: JournalScreenProps) {
         <Inline wrap style={styles.views}>
           <Chip title="Timeline" icon="list" selected={!map} onPress={() => setView({})} />
           <Chip title="Map" icon="map-outline" selected={map} onPress={() => setView({ map: true })} />
-          {venue && <Chip title={venue.name} label={`Clear filter: ${venue.name}`} icon="close" onPress={() => setView({})} />}
+          {venue && (
+            <Chip
+              title={venue.name}
+              label={`Clear filter: ${venue.name}`}
+              icon="close"
+              onPress={() => setView({})}
+            />
+          )}
         </Inline>
       )}
-      {map ? <VenueMap empty={empty} onChoose={(chosen) => setView({ venue: chosen })} /> : <Timeline {...journal} {...open} empty={empty} />}
+      {map ? (
+        <VenueMap empty={empty} onChoose={(chosen) => setView({ venue: chosen })} />
+      ) : (
+        <Timeline {...journal} {...open} empty={empty} />
+      )}
       {filled && <FloatingAction icon="add" label="Add a Past Show" onPress={onAddPastShow} />}
     </Screen>
   );

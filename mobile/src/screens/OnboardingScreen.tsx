@@ -50,7 +50,12 @@ export function OnboardingScreen() {
       key="preview"
       title="Your public profile"
       onBack={() => setPreview(undefined)}
-      footer={<><ErrorText>{problem}</ErrorText><Button title="Finish" busy={isLoading || claims.settling} onPress={() => finish(preview)} /></>}
+      footer={
+        <>
+          <ErrorText>{problem}</ErrorText>
+          <Button title="Finish" busy={isLoading || claims.settling} onPress={() => finish(preview)} />
+        </>
+      }
     >
       <Text colour="secondary">
         This is the card that people see when they scan your code or tap your tag. Your email and city stay

@@ -2,7 +2,17 @@
 import type { Show } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Column, EmptyState, Icon, PagedList, Row, Screen, SearchField } from '../components/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  PagedList,
+  Row,
+  Screen,
+  SearchField,
+} from '../components/ui';
 import { useDebounced } from '../hooks/useDebounced';
 import { toast } from '../services/toasts';
 import { itemsOf } from '../store/api';
@@ -54,7 +64,15 @@ export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddS
               title={show.artist}
               details={[where]}
               label={`Mark as attended: ${show.artist}, ${where}`}
-              trailing={went ? <View><Badge title="Went" icon="checkmark" colour="accent" /></View> : <Icon name="add-circle-outline" size={24} colour="accent" />}
+              trailing={
+                went ? (
+                  <View>
+                    <Badge title="Went" icon="checkmark" colour="accent" />
+                  </View>
+                ) : (
+                  <Icon name="add-circle-outline" size={24} colour="accent" />
+                )
+              }
               onPress={went ? undefined : () => markAttended(show)}
             />
           );

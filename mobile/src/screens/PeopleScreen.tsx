@@ -33,7 +33,11 @@ export function PeopleScreen({ onOpen, onOpenChat, onConnect }: PeopleScreenProp
     </Column>
   );
   const empty = search ? (
-    <EmptyState icon="search" message={`No connection matches “${search}”.`} action={{ title: 'Clear Search', onPress: () => setTyped('') }} />
+    <EmptyState
+      icon="search"
+      message={`No connection matches “${search}”.`}
+      action={{ title: 'Clear Search', onPress: () => setTyped('') }}
+    />
   ) : (
     <EmptyState
       icon="people-outline"

@@ -26,30 +26,57 @@ export function EntryCard({ entry: { show, people }, onOpenShow, onOpenPerson, o
   return (
     <View style={styles.entry}>
       <View aria-hidden style={styles.rail}>
-        <Text variant="subheading" colour="accent">{format(day, 'd')}</Text>
-        <Text variant="caption" colour="muted">{format(day, 'EEE')}</Text>
+        <Text variant="subheading" colour="accent">
+          {format(day, 'd')}
+        </Text>
+        <Text variant="caption" colour="muted">
+          {format(day, 'EEE')}
+        </Text>
         <View style={[styles.line, { backgroundColor: colours.divider }]} />
       </View>
       <Card style={styles.card}>
         <Inline gap="xs">
-          <Press label={`${show.artist}, ${show.venueName}, ${dayLabel(show.startsAt)}`} onPress={onOpenShow} style={styles.show}>
+          <Press
+            label={`${show.artist}, ${show.venueName}, ${dayLabel(show.startsAt)}`}
+            onPress={onOpenShow}
+            style={styles.show}
+          >
             <Text variant="subheading">{show.artist}</Text>
-            <Text variant="small" colour="secondary">{show.venueName}</Text>
+            <Text variant="small" colour="secondary">
+              {show.venueName}
+            </Text>
           </Press>
-          <IconButton icon="trash-outline" colour="muted" label={`Delete entry: ${show.artist}`} onPress={onDelete} />
+          <IconButton
+            icon="trash-outline"
+            colour="muted"
+            label={`Delete entry: ${show.artist}`}
+            onPress={onDelete}
+          />
         </Inline>
         {people.length > 0 && (
           <Column gap="xs" style={styles.people}>
-            <Text variant="caption" colour="muted">Met {counted(people.length, 'person', 'people')}</Text>
+            <Text variant="caption" colour="muted">
+              Met {counted(people.length, 'person', 'people')}
+            </Text>
             <Inline wrap style={styles.faces}>
               {shown.map((person) => (
-                <Press key={person.id} label={person.displayName} onPress={() => onOpenPerson(person)} style={[styles.person, { backgroundColor: colours.field }]}>
+                <Press
+                  key={person.id}
+                  label={person.displayName}
+                  onPress={() => onOpenPerson(person)}
+                  style={[styles.person, { backgroundColor: colours.field }]}
+                >
                   <Avatar person={person} size={28} />
                   <Text variant="smallLabel">{person.displayName}</Text>
                 </Press>
               ))}
               {shown.length < people.length && (
-                <Button title={`${people.length - shown.length} More`} look="bare" size="small" onPress={() => setExpandedId(show.id)} />
+                <Button
+                  title={`${people.length - shown.length} More`}
+                  look="bare"
+                  size="small"
+                  onPress={() => setExpandedId(show.id)}
+                />
               )}
             </Inline>
           </Column>
@@ -63,9 +90,24 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: space.sm },
   rail: { alignItems: 'center', minWidth: 36, paddingTop: space.sm },
   line: { flex: 1, width: 2, marginTop: space.sm, borderRadius: 1 },
-  card: { flex: 1, minWidth: 0, marginBottom: space.sm, paddingVertical: 14, paddingLeft: 16, paddingRight: 4 },
+  card: {
+    flex: 1,
+    minWidth: 0,
+    marginBottom: space.sm,
+    paddingVertical: 14,
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
   show: { flex: 1 },
   people: { paddingRight: 12 },
   faces: { gap: 6 },
-  person: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%', paddingLeft: 8, paddingRight: 14, borderRadius: radius.xl },
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingLeft: 8,
+    paddingRight: 14,
+    borderRadius: radius.xl,
+  },
 });

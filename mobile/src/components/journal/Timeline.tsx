@@ -36,7 +36,8 @@ export function Timeline({ query, entries, empty, onOpenShow, onOpenConnection }
 
   async function confirm(show: Show) {
     // An entry that has not been sent yet is taken back in the queue, or it would return with the signal.
-    if (unsentPlans.get(show.id)?.status === 'attended') void dispatch(planWrite.submit({ show, status: show.myStatus }));
+    if (unsentPlans.get(show.id)?.status === 'attended')
+      void dispatch(planWrite.submit({ show, status: show.myStatus }));
     else if ((await deleteEntry(show.id)).error) return;
     close();
   }
@@ -60,7 +61,12 @@ export function Timeline({ query, entries, empty, onOpenShow, onOpenConnection }
                 {monthOf(item)}
               </Text>
             )}
-            <EntryCard entry={item} onOpenShow={() => onOpenShow(item.show.id)} onOpenPerson={({ id }) => openPerson(id)} onDelete={() => ask(item.show)} />
+            <EntryCard
+              entry={item}
+              onOpenShow={() => onOpenShow(item.show.id)}
+              onOpenPerson={({ id }) => openPerson(id)}
+              onDelete={() => ask(item.show)}
+            />
           </>
         )}
       />

@@ -36,8 +36,21 @@ function ClaimCard({ claim: { id, person, show }, onConnected }: ClaimsProps & {
       </Inline>
       <ErrorText>{error && asFailure(error).message}</ErrorText>
       <Inline wrap>
-        <Button title="Finish Connecting" label={`Finish Connecting with ${person.displayName}`} size="small" busy={finishing.isLoading} onPress={connect} />
-        <Button title="Dismiss" label={`Dismiss ${person.displayName}`} look="bare" size="small" busy={dismissing.isLoading} onPress={() => dismiss(id)} />
+        <Button
+          title="Finish Connecting"
+          label={`Finish Connecting with ${person.displayName}`}
+          size="small"
+          busy={finishing.isLoading}
+          onPress={connect}
+        />
+        <Button
+          title="Dismiss"
+          label={`Dismiss ${person.displayName}`}
+          look="bare"
+          size="small"
+          busy={dismissing.isLoading}
+          onPress={() => dismiss(id)}
+        />
       </Inline>
     </Card>
   );

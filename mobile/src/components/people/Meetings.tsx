@@ -29,7 +29,8 @@ export function Meetings({ connection: { id, shows, meetings }, onOpenShow }: Me
   async function save({ showId, id: meetingId }: Meeting) {
     // Two scans at one show are one row here, so both move.
     const moved = meetings.filter((other) => (showId ? other.showId === showId : other.id === meetingId));
-    for (const meeting of moved) if ((await setShow({ id, meetingId: meeting.id, showId: chosenId })).error) return;
+    for (const meeting of moved)
+      if ((await setShow({ id, meetingId: meeting.id, showId: chosenId })).error) return;
     setEditing(undefined);
   }
 
@@ -46,7 +47,16 @@ export function Meetings({ connection: { id, shows, meetings }, onOpenShow }: Me
               title={show.artist}
               details={[dotted(show.venueName, dayLabel(show.startsAt))]}
               onPress={() => onOpenShow(show.id)}
-              action={meeting && <IconButton icon="create-outline" colour="secondary" label={`Correct the show: ${show.artist}`} onPress={() => edit(meeting)} />}
+              action={
+                meeting && (
+                  <IconButton
+                    icon="create-outline"
+                    colour="secondary"
+                    label={`Correct the show: ${show.artist}`}
+                    onPress={() => edit(meeting)}
+                  />
+                )
+              }
             />
           );
         })}
@@ -73,7 +83,11 @@ export function Meetings({ connection: { id, shows, meetings }, onOpenShow }: Me
           </>
         }
       >
-        <ShowChooser forMeeting selectedId={chosenId} onChoose={(show: Show | null) => setChosenId(show?.id ?? null)} />
+        <ShowChooser
+          forMeeting
+          selectedId={chosenId}
+          onChoose={(show: Show | null) => setChosenId(show?.id ?? null)}
+        />
       </Sheet>
     </Section>
   );

@@ -17,7 +17,12 @@ interface NoteSheetProps {
 /** Edits a private note, and asks before dropping what was typed. */
 export function NoteSheet({ note, onSave, onClose, children, ...sheet }: NoteSheetProps) {
   const [asking, setAsking] = useState(false);
-  const { control, handleSubmit, reset, formState: { isDirty } } = useForm({
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(noteInput(noteLimit(note))),
     values: { text: note },
     resetOptions: { keepDirtyValues: true },
@@ -48,7 +53,14 @@ export function NoteSheet({ note, onSave, onClose, children, ...sheet }: NoteShe
   return (
     <Sheet {...sheet} footer={footer} onClose={() => (isDirty ? setAsking(true) : closeWith(note))}>
       {children}
-      <FormField control={control} name="text" label="Your note" placeholder="What do you want to remember?" hint="Only you can see this." multiline />
+      <FormField
+        control={control}
+        name="text"
+        label="Your note"
+        placeholder="What do you want to remember?"
+        hint="Only you can see this."
+        multiline
+      />
     </Sheet>
   );
 }

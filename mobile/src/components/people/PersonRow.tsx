@@ -14,7 +14,9 @@ export function PersonRow({ row, onPress }: { row: ConnectionRow; onPress(): voi
       leading={<Avatar person={person} />}
       title={person.displayName}
       details={details}
-      label={[person.displayName, unread && counted(unread, 'unread message'), ...details].filter(Boolean).join(', ')}
+      label={[person.displayName, unread && counted(unread, 'unread message'), ...details]
+        .filter(Boolean)
+        .join(', ')}
       trailing={
         unread ? (
           <View>

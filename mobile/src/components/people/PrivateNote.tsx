@@ -21,18 +21,31 @@ export function PrivateNote({ connection: { id, person, note } }: { connection: 
               <Text selectable>{text}</Text>
               {unsent?.delayed && !unsent.refusal && <Badge title="Waiting for signal" icon="time-outline" />}
             </Column>
-            <IconButton icon="create-outline" colour="secondary" label="Edit Note" onPress={() => setEditing(true)} />
+            <IconButton
+              icon="create-outline"
+              colour="secondary"
+              label="Edit Note"
+              onPress={() => setEditing(true)}
+            />
           </Inline>
         </Card>
       ) : (
-        <Button title="Add a Note" icon="create-outline" look="bare" onPress={() => setEditing(true)} style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }} />
+        <Button
+          title="Add a Note"
+          icon="create-outline"
+          look="bare"
+          onPress={() => setEditing(true)}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+        />
       )}
       <ErrorText>{unsent?.refusal && `Not saved. ${unsent.refusal.message}`}</ErrorText>
       <NoteSheet
         visible={editing}
         title={`Note about ${person.displayName}`}
         note={text}
-        onSave={(next) => dispatch(noteWrite.submit({ connectionId: id, name: person.displayName, text: next }))}
+        onSave={(next) =>
+          dispatch(noteWrite.submit({ connectionId: id, name: person.displayName, text: next }))
+        }
         onClose={() => setEditing(false)}
       />
     </Section>

@@ -36,13 +36,25 @@ export function VisitorSheet({ visitor, visible, onClose }: VisitorSheetProps) {
     >
       <Column gap="xs">
         <Text selectable>{email}</Text>
-        {show && <Text variant="small" colour="secondary">{showLine(show)}</Text>}
+        {show && (
+          <Text variant="small" colour="secondary">
+            {showLine(show)}
+          </Text>
+        )}
       </Column>
       {confirming ? (
         <Card tone="dangerTint">
-          <Text variant="small">Delete their details and your note? They won’t be connected to you when they join.</Text>
+          <Text variant="small">
+            Delete their details and your note? They won’t be connected to you when they join.
+          </Text>
           <Inline wrap>
-            <Button title="Delete Visitor" look="destructive" size="small" busy={erasing.isLoading} onPress={confirmDelete} />
+            <Button
+              title="Delete Visitor"
+              look="destructive"
+              size="small"
+              busy={erasing.isLoading}
+              onPress={confirmDelete}
+            />
             <Button title="Cancel" look="bare" size="small" onPress={() => setConfirming(false)} />
           </Inline>
         </Card>
@@ -54,8 +66,22 @@ export function VisitorSheet({ visitor, visible, onClose }: VisitorSheetProps) {
               : 'They came without a live code or tag. Keep them if you met, and you’ll be connected when they join.'}
           </Text>
           <Inline wrap>
-            {!kept && <Button title="Keep" look="outlined" size="small" busy={keeping.isLoading} onPress={() => keep(id)} />}
-            <Button title="Delete" icon="trash-outline" look="bareDestructive" size="small" onPress={() => setConfirming(true)} />
+            {!kept && (
+              <Button
+                title="Keep"
+                look="outlined"
+                size="small"
+                busy={keeping.isLoading}
+                onPress={() => keep(id)}
+              />
+            )}
+            <Button
+              title="Delete"
+              icon="trash-outline"
+              look="bareDestructive"
+              size="small"
+              onPress={() => setConfirming(true)}
+            />
           </Inline>
         </Card>
       )}

@@ -40,14 +40,25 @@ export function WaitingVisitors({ search }: { search: string }) {
                   title={name}
                   details={details}
                   label={[name, kept ? 'waiting to join' : 'keep?', ...details].filter(Boolean).join(', ')}
-                  trailing={!kept && <View><Badge title="Keep?" colour="accent" /></View>}
+                  trailing={
+                    !kept && (
+                      <View>
+                        <Badge title="Keep?" colour="accent" />
+                      </View>
+                    )
+                  }
                   onPress={() => setSheet({ visitor, visible: true })}
                 />
               );
             })}
           </View>
           {matching.length > shown && (
-            <Button title={`Show More (${matching.length - shown})`} look="bare" size="small" onPress={() => setShown(shown + SHOWN_PER_TAP)} />
+            <Button
+              title={`Show More (${matching.length - shown})`}
+              look="bare"
+              size="small"
+              onPress={() => setShown(shown + SHOWN_PER_TAP)}
+            />
           )}
         </Section>
       )}

@@ -38,7 +38,10 @@ export const peopleRoutes: FeatureRoutes = {
   },
   tasks: {
     PastShow: ({ navigation }) => (
-      <PastShowScreen onClose={navigation.goBack} onAddShow={() => navigation.replace('AddShow', { attended: true })} />
+      <PastShowScreen
+        onClose={navigation.goBack}
+        onAddShow={() => navigation.replace('AddShow', { attended: true })}
+      />
     ),
   },
   Companion: ({ navigation }) => (

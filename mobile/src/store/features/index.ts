@@ -6,3 +6,5 @@ import './parting';
 import './people';
 import './chat';
 import './reports';
+import './journal';
+import './visitors';

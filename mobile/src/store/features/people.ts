@@ -43,12 +43,15 @@ export const peopleApi = api.injectEndpoints({
 export const selectEveryone = peopleApi.endpoints.people.select(EVERYONE);
 
 /** The connections whose detail is on the phone, by ID. */
-export const selectCachedConnections = createSelector([(state: RootState) => state.api.queries], (queries) => {
-  const details = Object.values(queries).flatMap((entry) =>
-    entry?.endpointName === 'connection' && entry.data ? [entry.data as Connection] : [],
-  );
-  return new Map(details.map((connection) => [connection.id, connection]));
-});
+export const selectCachedConnections = createSelector(
+  [(state: RootState) => state.api.queries],
+  (queries) => {
+    const details = Object.values(queries).flatMap((entry) =>
+      entry?.endpointName === 'connection' && entry.data ? [entry.data as Connection] : [],
+    );
+    return new Map(details.map((connection) => [connection.id, connection]));
+  },
+);
 
 /** Changes the cached list in place, which spares fetching its every page again. */
 export const editPeople =

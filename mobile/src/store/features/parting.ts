@@ -54,7 +54,7 @@ export const selectPeople = createSelector(
 const forgetConnection =
   (id: string | undefined): Thunk =>
   (dispatch) => {
-    if (id) for (const endpoint of ['connection', 'messages']) dispatch(forget(endpoint, id));
+    if (id) for (const endpoint of ['connection', 'thread']) dispatch(forget(endpoint, id));
   };
 
 export const partWith =

@@ -1,10 +1,7 @@
 import type { JournalVenue, Place } from '@music-social/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { journalApi } from '../../store/features/journal';
-import { space } from '../../theme';
 import { counted, dotted } from '../../utils/words';
-import { SpotMap } from '../map/SpotMap';
 import { Icon, PagedList, Row } from '../ui';
 
 const tally = ({ showCount, peopleCount }: JournalVenue) =>
@@ -14,18 +11,6 @@ const tally = ({ showCount, peopleCount }: JournalVenue) =>
 export function VenueMap({ empty, onChoose }: { empty: ReactElement; onChoose(venue: Place): void }) {
   const query = journalApi.useJournalVenuesQuery();
   const venues = query.currentData?.items ?? [];
-  const pins = venues.map((entry) => ({
-    id: entry.venue.id,
-    lat: entry.venue.lat,
-    lng: entry.venue.lng,
-    label: dotted(entry.venue.name, tally(entry)),
-    size: entry.peopleCount,
-  }));
-
-  function choosePin(id: string) {
-    const chosen = venues.find(({ venue }) => venue.id === id);
-    if (chosen) onChoose(chosen.venue);
-  }
 
   return (
     <PagedList
@@ -33,13 +18,6 @@ export function VenueMap({ empty, onChoose }: { empty: ReactElement; onChoose(ve
       data={venues}
       keyExtractor={({ venue }) => venue.id}
       empty={empty}
-      ListHeaderComponent={
-        pins.length ? (
-          <View style={{ paddingVertical: space.sm }}>
-            <SpotMap pins={pins} height={320} onPressPin={choosePin} />
-          </View>
-        ) : null
-      }
       renderItem={({ item }) => (
         <Row
           leading={<Icon name="location" colour="accent" />}

@@ -1,5 +1,4 @@
 import { KeepPeople } from '../../components/people/KeepPeople';
-import { TagOffer } from '../../components/people/TagOffer';
 import { ConnectionScreen } from '../../screens/ConnectionScreen';
 import { JournalScreen } from '../../screens/JournalScreen';
 import { PastShowScreen } from '../../screens/PastShowScreen';
@@ -44,10 +43,5 @@ export const peopleRoutes: FeatureRoutes = {
       />
     ),
   },
-  Companion: ({ navigation }) => (
-    <>
-      <KeepPeople />
-      <TagOffer onOpenTag={() => navigation.navigate('Tag')} />
-    </>
-  ),
+  Companion: KeepPeople,
 };

@@ -47,7 +47,7 @@ function headingOf(show: Show, now: number): DayHeading {
   return venueDate(show.startsAt) === tomorrow ? { title: 'Tomorrow', date } : { title: date };
 }
 
-export type ListEntry = { key: string } & ({ heading: DayHeading } | { show: Show });
+export type ListEntry = { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
 
 export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
   let current: string | undefined;
@@ -55,6 +55,6 @@ export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
     const heading = headingOf(show, now);
     const opensDay = heading.title !== current;
     current = heading.title;
-    return [...(opensDay ? [{ key: `before ${show.id}`, heading }] : []), { key: show.id, show }];
+    return [...(opensDay ? [{ key: `before ${show.id}`, heading }] : []), { key: show.id, heading, show }];
   });
 }

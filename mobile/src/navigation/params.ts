@@ -1,3 +1,4 @@
+import type { City } from '@music-social/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType, FunctionComponent } from 'react';
@@ -19,7 +20,7 @@ export type StackParams = {
 
   Show: { id: string };
   /** `editId` corrects a show; `attended` adds a past one for the journal. */
-  AddShow: { editId?: string; attended?: boolean } | undefined;
+  AddShow: { editId?: string; attended?: boolean; city?: City } | undefined;
 
   Meetup: { id: string } | { slug: string };
   PlanMeetup: { showId?: string; personId?: string; editId?: string };

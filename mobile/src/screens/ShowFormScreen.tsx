@@ -1,6 +1,16 @@
 /** Adds a show, or corrects one. */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type City, DuplicateShow, nightOf, type Place, type Show, type ShowDetail, ShowInput, showPhase, venueDate } from '@music-social/core';
+import {
+  type City,
+  DuplicateShow,
+  nightOf,
+  type Place,
+  type Show,
+  type ShowDetail,
+  ShowInput,
+  showPhase,
+  venueDate,
+} from '@music-social/core';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { DateTimeField } from '../components/DateTimeField';
@@ -30,7 +40,7 @@ interface ShowFormProps {
   onClose(): void;
 }
 
-const valuesOf = (show?: Show) => ({
+const valuesOf = (show?: Show): ShowInput => ({
   artist: show?.artist ?? '',
   venuePlaceId: show?.venuePlaceId ?? '',
   startsAt: show?.startsAt.slice(0, 16) ?? '',
@@ -157,7 +167,9 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
               error={fieldState.error?.message}
               onChange={(value) => field.onChange(value || null)}
             />
-            {field.value ? <Button title="Remove End" look="bare" size="small" onPress={() => field.onChange(null)} /> : null}
+            {field.value ? (
+              <Button title="Remove End" look="bare" size="small" onPress={() => field.onChange(null)} />
+            ) : null}
           </>
         )}
       />

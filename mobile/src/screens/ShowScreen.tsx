@@ -9,7 +9,20 @@ import { ConnectionsGoing } from '../components/shows/ConnectionsGoing';
 import { PlanBar } from '../components/shows/PlanBar';
 import { SameNight } from '../components/shows/SameNight';
 import { OverlapWarning, ShowFacts } from '../components/shows/ShowFacts';
-import { Avatar, Button, Column, IconButton, Inline, Loaded, PagedList, Row, Screen, Section, Skeleton, Text } from '../components/ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  IconButton,
+  Inline,
+  Loaded,
+  PagedList,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  Text,
+} from '../components/ui';
 import { useNow } from '../hooks/useNow';
 import { openDirections } from '../services/adapters/directions';
 import { asFailure } from '../services/http';
@@ -39,7 +52,14 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
         <OverlapWarning show={show} now={now} onOpen={ways.onOpenShow} />
         <Inline wrap>
           {!over && !show.cancelled && (
-            <Button title="Plan Meetup" icon="people" look="outlined" size="small" style={styles.grow} onPress={ways.onPlanMeetup} />
+            <Button
+              title="Plan Meetup"
+              icon="people"
+              look="outlined"
+              size="small"
+              style={styles.grow}
+              onPress={ways.onPlanMeetup}
+            />
           )}
           <Button
             title="Directions"
@@ -52,9 +72,16 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
         </Inline>
         <UpcomingMeetups showId={show.id} onOpen={ways.onOpenMeetup} />
       </Column>
-      <ConnectionsGoing people={show.connectionsGoing ?? show.faces} over={over} onOpenConnection={ways.onOpenConnection} />
+      <ConnectionsGoing
+        people={show.connectionsGoing ?? show.faces}
+        over={over}
+        onOpenConnection={ways.onOpenConnection}
+      />
       <Section title="Venue">
-        <SpotMap height={160} pins={[{ id: show.venuePlaceId, lat: show.lat, lng: show.lng, label: show.venueName }]} />
+        <SpotMap
+          height={160}
+          pins={[{ id: show.venuePlaceId, lat: show.lat, lng: show.lng, label: show.venueName }]}
+        />
       </Section>
       <SameNight
         title="Other sets here that day"
@@ -66,7 +93,13 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
       {show.canEdit && (
         <Section title="You added this show">
           <Inline wrap>
-            <Button title="Edit Show" icon="create-outline" look="outlined" size="small" onPress={ways.onEdit} />
+            <Button
+              title="Edit Show"
+              icon="create-outline"
+              look="outlined"
+              size="small"
+              onPress={ways.onEdit}
+            />
             <CancelShow show={show} />
           </Inline>
         </Section>
@@ -103,19 +136,31 @@ export function ShowScreen({ id, onBack, ...ways }: Ways & { id: string; onBack(
       scroll={false}
       busy={detail.isFetching}
       onBack={onBack}
-      actions={<IconButton icon="flag-outline" label="Report show" colour="secondary" onPress={() => setReporting(true)} />}
+      actions={
+        <IconButton
+          icon="flag-outline"
+          label="Report show"
+          colour="secondary"
+          onPress={() => setReporting(true)}
+        />
+      }
       footer={(!show.cancelled || show.myStatus) && <PlanBar show={show} now={now} />}
     >
       <PagedList
         query={{ ...attendees, refetch }}
         data={over ? [] : itemsOf(attendees.currentData)}
-        renderItem={({ item }) => <Row leading={<Avatar person={item} size={36} />} title={item.displayName} />}
+        renderItem={({ item }) => (
+          <Row leading={<Avatar person={item} size={36} />} title={item.displayName} />
+        )}
         ListHeaderComponent={<Overview show={show} now={now} {...ways} />}
         skeleton={<Skeleton count={2} height={52} />}
         empty={over ? null : <Text colour="secondary">Fans who choose to be seen appear here.</Text>}
         contentContainerStyle={styles.list}
       />
-      <ReportSheet target={reporting ? { subject: 'show', id } : undefined} onClose={() => setReporting(false)} />
+      <ReportSheet
+        target={reporting ? { subject: 'show', id } : undefined}
+        onClose={() => setReporting(false)}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,20 @@ import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { DidYouGo } from '../components/shows/DidYouGo';
 import { ShowCard } from '../components/shows/ShowCard';
 import { ShowFilterBar } from '../components/shows/ShowFilterBar';
-import { Button, Column, EmptyState, FloatingAction, Icon, Inline, PagedList, Press, Screen, SearchField, Skeleton, Text } from '../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FloatingAction,
+  Icon,
+  Inline,
+  PagedList,
+  Press,
+  Screen,
+  SearchField,
+  Skeleton,
+  Text,
+} from '../components/ui';
 import { useDebounced } from '../hooks/useDebounced';
 import { useNow } from '../hooks/useNow';
 import { useShowList } from '../hooks/useShowList';
@@ -60,7 +73,12 @@ export function ShowsScreen({ onOpenShow, onOpenMeetup, onAddShow }: ShowsScreen
           <Icon name="chevron-down" size={16} />
         </Press>
         {city.id !== home.id && (
-          <Button title={`Back to ${home.name}`} look="bare" size="small" onPress={() => setTrip(undefined)} />
+          <Button
+            title={`Back to ${home.name}`}
+            look="bare"
+            size="small"
+            onPress={() => setTrip(undefined)}
+          />
         )}
       </Inline>
       <SearchField label="Search artists and venues" maxLength={100} value={text} onChangeText={setText} />
@@ -108,7 +126,12 @@ export function ShowsScreen({ onOpenShow, onOpenMeetup, onAddShow }: ShowsScreen
         empty={empty}
       />
       <FloatingAction icon="add" label="Add show" onPress={() => onAddShow(city)} />
-      <CitySheet visible={choosingCity} title="Browse a city" onChoose={setTrip} onClose={() => setChoosingCity(false)} />
+      <CitySheet
+        visible={choosingCity}
+        title="Browse a city"
+        onChoose={setTrip}
+        onClose={() => setChoosingCity(false)}
+      />
     </Screen>
   );
 }

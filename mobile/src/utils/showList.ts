@@ -47,7 +47,8 @@ function headingOf(show: Show, now: number): DayHeading {
   return venueDate(show.startsAt) === tomorrow ? { title: 'Tomorrow', date } : { title: date };
 }
 
-export type ListEntry = { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
+export type ListEntry =
+  { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
 
 export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
   let current: string | undefined;

@@ -41,7 +41,11 @@ export function ConnectionsGoing({ people, over, onOpenConnection }: Connections
           )}
         </View>
         {people.length > limit && (
-          <Button title={`${people.length - limit} More`} look="bare" onPress={() => setLimit(limit + STEP)} />
+          <Button
+            title={`${people.length - limit} More`}
+            look="bare"
+            onPress={() => setLimit(limit + STEP)}
+          />
         )}
       </Section>
     </View>

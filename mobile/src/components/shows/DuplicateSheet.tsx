@@ -12,7 +12,14 @@ interface DuplicateSheetProps {
   onClose(): void;
 }
 
-export function DuplicateSheet({ visible, duplicate, useTitle, onUse, onDistinct, onClose }: DuplicateSheetProps) {
+export function DuplicateSheet({
+  visible,
+  duplicate,
+  useTitle,
+  onUse,
+  onDistinct,
+  onClose,
+}: DuplicateSheetProps) {
   const now = useNow();
   const { existing, canBeDistinct } = duplicate;
   const footer = (

@@ -40,9 +40,21 @@ export function NewVenue({ name, city, onAdded, onCancel }: NewVenueProps) {
       <FormField control={form.control} name="name" label="Venue name" autoCapitalize="words" />
       <FormField control={form.control} name="address" label="Address (optional)" autoCapitalize="words" />
       <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button title="Pin It on the Map" icon="location" look="outlined" busy={isLoading} onPress={form.handleSubmit(() => setPicking(true))} />
+      <Button
+        title="Pin It on the Map"
+        icon="location"
+        look="outlined"
+        busy={isLoading}
+        onPress={form.handleSubmit(() => setPicking(true))}
+      />
       <Button title="Back to Search" look="bare" size="small" onPress={onCancel} />
-      <SpotPicker visible={picking} title="Pin the venue" start={pin} onPick={save} onClose={() => setPicking(false)} />
+      <SpotPicker
+        visible={picking}
+        title="Pin the venue"
+        start={pin}
+        onPick={save}
+        onClose={() => setPicking(false)}
+      />
     </Card>
   );
 }

@@ -62,7 +62,9 @@ export function PlanBar({ show, now }: { show: Show; now: number }) {
               onPress={() => choose(status)}
               style={[styles.choice, { borderColor: edge, backgroundColor: checked ? edge : undefined }]}
             >
-              {icon && (checked || !show.myStatus) && <Icon name={checked ? 'checkmark' : icon} size={18} colour={ink} />}
+              {icon && (checked || !show.myStatus) && (
+                <Icon name={checked ? 'checkmark' : icon} size={18} colour={ink} />
+              )}
               <Text variant="label" colour={ink}>
                 {title}
               </Text>
@@ -82,8 +84,8 @@ export function PlanBar({ show, now }: { show: Show; now: number }) {
         }
       >
         <Text colour="secondary">
-          Your connections see the shows you go to. Other fans only see you in the count, unless you let them see
-          your name and photo until each show ends. You can change this in Settings.
+          Your connections see the shows you go to. Other fans only see you in the count, unless you let them
+          see your name and photo until each show ends. You can change this in Settings.
         </Text>
       </Sheet>
     </>

@@ -29,7 +29,9 @@ export function SameNight({ title, venueId, night, exceptId, onOpen }: SameNight
   const unsent = useAppSelector(selectUnsentPlans);
   const loaded = itemsOf(query.currentData);
   const begun = loaded.filter(({ startsAt }) => nightOf(startsAt) <= night);
-  const shows = begun.filter(({ id, startsAt, endsAt }) => id !== exceptId && nightOf(endsAt ?? startsAt) >= night);
+  const shows = begun.filter(
+    ({ id, startsAt, endsAt }) => id !== exceptId && nightOf(endsAt ?? startsAt) >= night,
+  );
   const moreOnServer = query.hasNextPage && begun.length === loaded.length;
   if (!shows.length && !moreOnServer) return null;
 

@@ -8,7 +8,11 @@ export const stateOf = (show: Show, now: number) =>
 export function StateBadge({ show, now }: { show: Show; now: number }) {
   const title = stateOf(show, now);
   if (!title) return null;
-  return show.cancelled ? <Badge title={title} colour="danger" /> : <Badge title={title} colour="live" icon="radio" />;
+  return show.cancelled ? (
+    <Badge title={title} colour="danger" />
+  ) : (
+    <Badge title={title} colour="live" icon="radio" />
+  );
 }
 
 export function PlanBadge({ status }: { status: Show['myStatus'] }) {

@@ -34,7 +34,11 @@ export function ShowFacts({ show, address, now }: { show: Show; address?: string
         <Text variant="title">{show.artist}</Text>
       </Column>
       <Column>
-        <Fact icon="calendar-outline" title={dayLabel(show.startsAt)} detail={dotted(hoursLabel(show), zoneLabel(show))} />
+        <Fact
+          icon="calendar-outline"
+          title={dayLabel(show.startsAt)}
+          detail={dotted(hoursLabel(show), zoneLabel(show))}
+        />
         <Fact icon="location-outline" title={dotted(show.venueName, show.stage)} detail={address} />
         <Fact icon="people-outline" title={goingLabel(show, now)} />
       </Column>
@@ -44,7 +48,8 @@ export function ShowFacts({ show, address, now }: { show: Show; address?: string
 
 /** Worked out from the plans on the phone, so it shows at once and with no signal. */
 export function OverlapWarning({ show, now, onOpen }: { show: Show; now: number; onOpen(id: string): void }) {
-  const isPlanned = (one: Show) => one.myStatus === 'going' && !one.cancelled && showPhase(one, now) !== 'over';
+  const isPlanned = (one: Show) =>
+    one.myStatus === 'going' && !one.cancelled && showPhase(one, now) !== 'over';
   const known = useKnownShows();
   if (!isPlanned(show)) return null;
   return known
@@ -53,7 +58,12 @@ export function OverlapWarning({ show, now, onOpen }: { show: Show; now: number;
       const warning = `Overlaps with ${other.artist}`;
       const detail = `You're also going at ${hoursLabel(other)}, ${dotted(other.venueName, other.stage)}.`;
       return (
-        <Card key={other.id} label={`${warning}. ${detail}`} onPress={() => onOpen(other.id)} style={styles.warning}>
+        <Card
+          key={other.id}
+          label={`${warning}. ${detail}`}
+          onPress={() => onOpen(other.id)}
+          style={styles.warning}
+        >
           <Inline style={styles.fact}>
             <Icon name="warning" colour="warning" />
             <View style={styles.words}>

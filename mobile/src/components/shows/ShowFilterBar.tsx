@@ -20,7 +20,13 @@ const PEOPLE = [
 const rangeLabel = ({ from, to }: DateRange) =>
   from && (to && to !== from ? `${dayLabel(from)} – ${dayLabel(to)}` : dayLabel(from));
 
-export function ShowFilterBar({ filters, onChange }: { filters: ShowFilters; onChange(filters: ShowFilters): void }) {
+export function ShowFilterBar({
+  filters,
+  onChange,
+}: {
+  filters: ShowFilters;
+  onChange(filters: ShowFilters): void;
+}) {
   const [choosing, setChoosing] = useState(false);
   const [range, setRange] = useState<DateRange>({});
   const dates = rangeLabel(filters);

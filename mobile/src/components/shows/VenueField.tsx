@@ -65,28 +65,48 @@ export function VenueField({ venue, startCity, error, onChange }: VenueFieldProp
           setLimit(STEP);
         }}
       />
-      {adding && <NewVenue name={text.trim()} city={city} onAdded={onChange} onCancel={() => setAdding(false)} />}
+      {adding && (
+        <NewVenue name={text.trim()} city={city} onAdded={onChange} onCancel={() => setAdding(false)} />
+      )}
       {q && !adding ? (
         <View>
           <Loaded query={query} skeleton={<Skeleton count={1} height={40} />}>
             {() =>
-              found.slice(0, limit).map((place) => (
-                <Row
-                  key={place.id}
-                  leading={<Icon name="location-outline" />}
-                  title={place.name}
-                  details={[place.address ?? `Pinned at ${place.lat.toFixed(3)}, ${place.lng.toFixed(3)}`]}
-                  onPress={() => onChange(place)}
-                />
-              ))
+              found
+                .slice(0, limit)
+                .map((place) => (
+                  <Row
+                    key={place.id}
+                    leading={<Icon name="location-outline" />}
+                    title={place.name}
+                    details={[place.address ?? `Pinned at ${place.lat.toFixed(3)}, ${place.lng.toFixed(3)}`]}
+                    onPress={() => onChange(place)}
+                  />
+                ))
             }
           </Loaded>
-          {(found.length > limit || query.hasNextPage) && <Button title="More Venues" look="bare" onPress={showMore} />}
-          <Row leading={<Icon name="add" colour="accent" />} colour="accent" title={`Add “${q}” as a new venue`} onPress={() => setAdding(true)} />
-          <Row leading={<Icon name="globe-outline" />} title={`Not in ${city.name}? Change city`} onPress={() => setChoosingCity(true)} />
+          {(found.length > limit || query.hasNextPage) && (
+            <Button title="More Venues" look="bare" onPress={showMore} />
+          )}
+          <Row
+            leading={<Icon name="add" colour="accent" />}
+            colour="accent"
+            title={`Add “${q}” as a new venue`}
+            onPress={() => setAdding(true)}
+          />
+          <Row
+            leading={<Icon name="globe-outline" />}
+            title={`Not in ${city.name}? Change city`}
+            onPress={() => setChoosingCity(true)}
+          />
         </View>
       ) : null}
-      <CitySheet visible={choosingCity} title="The venue's city" onChoose={setCity} onClose={() => setChoosingCity(false)} />
+      <CitySheet
+        visible={choosingCity}
+        title="The venue's city"
+        onChoose={setCity}
+        onClose={() => setChoosingCity(false)}
+      />
     </Column>
   );
 }

@@ -68,3 +68,7 @@ onStreamEvent('show', ({ id, artist, cancelled }, { dispatch, getState }) => {
   if (showsApi.endpoints.show.select(id)(getState()).data?.canEdit) return;
   toast(cancelled ? `${artist} is cancelled.` : `The details of ${artist} changed.`, 'warning');
 });
+
+// Who is connected decides the faces on every show.
+for (const name of ['connection', 'connectionEnded'] as const)
+  onStreamEvent(name, (_, { dispatch }) => dispatch(api.util.invalidateTags(['Shows'])));

@@ -1,7 +1,7 @@
 import type { Person } from '@music-social/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { usePeople } from '../../hooks/usePeople';
+import { useHiddenPeople, usePeople } from '../../hooks/usePeople';
 import { Avatar, Button, Icon, Row, Section, Text } from '../ui';
 
 const AT_FIRST = 5;
@@ -13,7 +13,9 @@ interface ConnectionsGoingProps {
   onOpenConnection(id: string): void;
 }
 
-export function ConnectionsGoing({ people, over, onOpenConnection }: ConnectionsGoingProps) {
+export function ConnectionsGoing({ people: listed, over, onOpenConnection }: ConnectionsGoingProps) {
+  const hidden = useHiddenPeople();
+  const people = listed.filter(({ id }) => !hidden.has(id));
   const [limit, setLimit] = useState(AT_FIRST);
   const connectionIds = new Map(usePeople().map(({ id, person }) => [person.id, id]));
   const title = over ? 'Connections who went' : 'Connections going';

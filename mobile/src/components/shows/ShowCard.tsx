@@ -1,5 +1,6 @@
 import { type Show, showPhase } from '@music-social/core';
 import { StyleSheet, View } from 'react-native';
+import { useHiddenPeople } from '../../hooks/usePeople';
 import { STATUS_TITLES } from '../../store/features/plans';
 import { radius, space } from '../../theme';
 import { dayLabel, hoursLabel, placeTimeLabel, zoneLabel } from '../../utils/placeTime';
@@ -25,7 +26,9 @@ interface ShowCardProps {
   onPress(): void;
 }
 
-export function ShowCard({ show, now, underDate, onPress }: ShowCardProps) {
+export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProps) {
+  const hidden = useHiddenPeople();
+  const show = { ...listed, faces: listed.faces.filter(({ id }) => !hidden.has(id)) };
   const day = dayLabel(show.startsAt);
   const where = dotted(show.venueName, show.stage);
   const crowd = crowdLabel(show, now);

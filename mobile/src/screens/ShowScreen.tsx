@@ -2,7 +2,6 @@ import { nightOf, type Show, type ShowDetail, showPhase } from '@music-social/co
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SpotMap } from '../components/map/SpotMap';
-import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { ReportSheet } from '../components/ReportSheet';
 import { CancelShow } from '../components/shows/CancelShow';
 import { ConnectionsGoing } from '../components/shows/ConnectionsGoing';
@@ -70,7 +69,6 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
             onPress={() => openDirections(show, show.venueName)}
           />
         </Inline>
-        <UpcomingMeetups showId={show.id} onOpen={ways.onOpenMeetup} />
       </Column>
       <ConnectionsGoing
         people={show.connectionsGoing ?? show.faces}

@@ -10,4 +10,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// The web build carries its own QR decoder.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

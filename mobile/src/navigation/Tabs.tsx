@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type FunctionComponent, use } from 'react';
+import { NoticeStrip } from '../components/connect/Notices';
 import { Avatar, Press, ScreenFrame } from '../components/ui';
 import { accountApi } from '../store/features/account';
 import { useMe } from '../store/hooks';
@@ -12,7 +13,9 @@ import { TAB_ICONS, TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 
 const SCREENS = (Object.keys(TAB_ICONS) as TabName[]).flatMap((name) =>
-  FEATURE_ROUTES.flatMap(({ tabs }) => (tabs?.[name] ? [{ name, component: tabs[name] as FunctionComponent }] : [])),
+  FEATURE_ROUTES.flatMap(({ tabs }) =>
+    tabs?.[name] ? [{ name, component: tabs[name] as FunctionComponent }] : [],
+  ),
 );
 
 export function Tabs({ navigation }: RouteProps<'Tabs'>) {
@@ -28,7 +31,14 @@ export function Tabs({ navigation }: RouteProps<'Tabs'>) {
   return (
     <ScreenFrame value={{ ...use(ScreenFrame), inTabs: true, headerAction }}>
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <>
+            {props.state.routes[props.state.index]?.name !== 'Connect' && (
+              <NoticeStrip onOpen={() => props.navigation.navigate('Connect')} />
+            )}
+            <TabBar {...props} />
+          </>
+        )}
         screenLayout={({ children }) => <Guarded>{children}</Guarded>}
         screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'fade' }}
       >

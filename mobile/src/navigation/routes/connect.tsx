@@ -1,6 +1,37 @@
-import { Screen } from '../../components/ui';
-import type { FeatureRoutes } from '../params';
+import { useIsFocused } from '@react-navigation/native';
+import { OpenedLink } from '../../components/connect/OpenedLink';
+import { ConnectScreen } from '../../screens/ConnectScreen';
+import { ScanScreen } from '../../screens/ScanScreen';
+import { connectApi } from '../../store/features/connect';
+import { noticesApi } from '../../store/features/notices';
+import type { FeatureRoutes, RouteProps, TabProps } from '../params';
 
-export const connectRoutes: FeatureRoutes = {
-  tabs: { Connect: () => <Screen title="Connect">{null}</Screen> },
-};
+function ConnectTab({ navigation }: TabProps) {
+  return (
+    <ConnectScreen
+      focused={useIsFocused()}
+      onScan={() => navigation.navigate('Scan')}
+      onOpenTag={() => navigation.navigate('Tag')}
+      onOpenConnection={(id) => navigation.navigate('Connection', { id })}
+    />
+  );
+}
+
+function Scan({ navigation }: RouteProps<'Scan'>) {
+  return <ScanScreen focused={useIsFocused()} onClose={navigation.goBack} />;
+}
+
+function Companion({ navigation }: TabProps) {
+  connectApi.useConnectKeyQuery();
+  connectApi.useMissedScansInfiniteQuery();
+  noticesApi.useNoticesQuery();
+  return (
+    <OpenedLink
+      onOpenConnection={(id) => navigation.navigate('Connection', { id })}
+      onOpenMeetup={(slug) => navigation.navigate('Meetup', { slug })}
+      onOpenQueue={() => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true })}
+    />
+  );
+}
+
+export const connectRoutes: FeatureRoutes = { tabs: { Connect: ConnectTab }, tasks: { Scan }, Companion };

@@ -1,5 +1,7 @@
 /** Loading a feature registers its queued writes and its reactions, so all load before the store starts. */
 import './account';
+import './connect';
+import './notices';
 import './plans';
 import './shows';
 import './parting';

@@ -1,0 +1,91 @@
+/** Every scan, tap and link to a person ends here. Nobody is connected until Save. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { connectionNote, type Person, type Show } from '@music-social/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useDefaultShow } from '../../hooks/useDefaultShow';
+import { scanWrite } from '../../store/features/connect';
+import { useAppDispatch } from '../../store/hooks';
+import { writeDiscarded } from '../../store/outbox/slice';
+import type { PersonLink } from '../../utils/linkStanding';
+import { Avatar, Button, Column, ErrorText, FormField, Inline, Sheet, showRefusal, Text } from '../ui';
+import { MeetingShowField } from './MeetingShowField';
+
+const NoteForm = z.object({ note: connectionNote });
+
+interface ConfirmSheetProps {
+  visible: boolean;
+  link: PersonLink;
+  /** Undefined until the phone learns whose link it is, which with no signal may be never. */
+  owner?: Person;
+  onClose(): void;
+  onConnected(connectionId: string): void;
+  onQueued(): void;
+}
+
+export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQueued }: ConfirmSheetProps) {
+  const dispatch = useAppDispatch();
+  const suggested = useDefaultShow();
+  const [chosen, setChosen] = useState<Show | null>();
+  const [leaving, setLeaving] = useState(false);
+  const form = useForm({ resolver: zodResolver(NoteForm), defaultValues: { note: '' } });
+  const { errors, isSubmitting } = form.formState;
+  const show = chosen === undefined ? (suggested ?? null) : chosen;
+  const name = owner?.displayName ?? (link.kind === 'tag' ? "the tag's owner" : `@${link.handle}`);
+
+  const save = form.handleSubmit(async ({ note }) => {
+    setLeaving(false);
+    const code = link.kind === 'tag' ? { tagId: link.tagId } : { token: link.token, handle: link.handle };
+    const input = { ...code, showId: show?.id, note: note || undefined };
+    const result = await dispatch(scanWrite.submit({ input, name }));
+    if (result.state === 'sent') return onConnected(result.reply.id);
+    if (result.state === 'queued') return onQueued();
+    // The form still holds all that was typed, so the queue need not.
+    dispatch(writeDiscarded(result.id));
+    showRefusal(form, result.refusal);
+  });
+
+  function close() {
+    if (isSubmitting) return;
+    if (form.getValues('note').trim() && !errors.root) setLeaving(true);
+    else onClose();
+  }
+
+  const footer = (
+    <>
+      <ErrorText>
+        {leaving ? "You haven't connected yet. Leave and lose your note?" : errors.root?.message}
+      </ErrorText>
+      <Button title="Save" size="large" busy={isSubmitting} disabled={!visible} onPress={save} />
+      {leaving && <Button title="Discard" look="bareDestructive" onPress={onClose} />}
+    </>
+  );
+
+  return (
+    <Sheet visible={visible} title="Save this connection" onClose={close} footer={footer}>
+      <Inline gap="md">
+        <Avatar
+          person={owner ?? { displayName: link.kind === 'tag' ? '?' : link.handle, photoUrl: null }}
+          size={64}
+          square
+        />
+        <Column gap="xs" grow>
+          <Text variant="heading">{owner || link.kind === 'profile' ? name : "Someone's tag"}</Text>
+          <Text variant="smallLabel" colour="secondary">
+            {owner ? `@${owner.handle}` : 'Their name and photo come with signal.'}
+          </Text>
+        </Column>
+      </Inline>
+      <MeetingShowField show={show} onChange={setChosen} />
+      <FormField
+        control={form.control}
+        name="note"
+        label="Private note"
+        placeholder="Green jacket, knew every word"
+        hint="Optional. Only you see it."
+        multiline
+      />
+    </Sheet>
+  );
+}

@@ -8,6 +8,7 @@ import { CrashGuard, Toasts } from './src/components/ui';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createAppStore } from './src/store';
 import { startLiveUpdates } from './src/store/live';
+import { keepOpenedLinks } from './src/store/openedLinks';
 import { useBundledFonts } from './src/theme/fonts';
 
 export function App() {
@@ -23,6 +24,8 @@ export function App() {
       void stop();
     };
   }, [store, restored, stop]);
+
+  useEffect(() => (ready ? keepOpenedLinks(store) : undefined), [ready, store]);
 
   if (!ready || !fontsReady) return null;
   return (

@@ -10,3 +10,4 @@ import './chat';
 import './reports';
 import './journal';
 import './visitors';
+import './tag';

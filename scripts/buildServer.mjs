@@ -1,16 +1,7 @@
-/** Bundles the server with `core`. The published package's dependencies stay outside the bundle. */
 import { build } from 'esbuild';
 import fs from 'node:fs';
+import { serverBundle } from './serverBundle.mjs';
 
-const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
-
-await build({
-  entryPoints: { cli: 'server/src/cli.ts', lockKeeper: 'server/src/db/lockKeeper.js' },
-  outdir: 'server/dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(dependencies),
-  banner: { js: '#!/usr/bin/env node' },
-});
+// Chunks are named by their content, so old ones would pile up and be published.
+fs.rmSync(serverBundle.outdir, { recursive: true, force: true });
+await build(serverBundle);

@@ -63,7 +63,13 @@ export const buildServer = () =>
   whenStale(
     {
       label: 'Building the server',
-      inputs: ['package-lock.json', 'core/src', 'server/src', 'scripts/buildServer.mjs'],
+      inputs: [
+        'package-lock.json',
+        'core/src',
+        'server/src',
+        'scripts/buildServer.mjs',
+        'scripts/serverBundle.mjs',
+      ],
       output: 'server/dist',
     },
     () => run('node scripts/buildServer.mjs', QUIET),

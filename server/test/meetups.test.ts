@@ -183,6 +183,16 @@ test.each(['Remove', 'Block'])('%s withdraws invitations both ways', async (acti
   expect(heard).toContainEqual({ id: hosts.id, change: 'gone', meetup: null });
 });
 
+test("guests hear that a meetup is gone when its host's account is deleted", async () => {
+  const { host, ana } = await circle();
+  const meetup = await planMeetup(host, [ana]);
+  const anaHears = await listen(ana);
+  await ok(host.delete('/me'));
+
+  expect(await anaHears.next('meetup')).toEqual({ id: meetup.id, change: 'gone', meetup: null });
+  expect((await server.get(meetup.shareUrl)).status).toBe(404);
+});
+
 test('no invitation slips past a block made at the same moment', async () => {
   const { host, ana } = await circle();
   const { id } = await planMeetup(host);

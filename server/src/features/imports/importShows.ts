@@ -1,10 +1,11 @@
 import { foldName, ShowInput } from '@music-social/core';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { OperatorError } from '../../operatorError';
 import { digest } from '../../secrets';
 import type { Services } from '../../services';
 import { lockVenue, showColumns, startsApart } from '../shows/rules';
-import { differs, plannersOf, type StoredShow, updateShow } from '../shows/writes';
+import { differs, lockAttendees, plannersOf, type StoredShow, updateShow } from '../shows/writes';
 import type { Listing, ListingRow } from './listings';
 import { findByUid, inBatches, type Incoming, matchShows } from './matchShows';
 import { allOrNothing, type Report } from './report';
@@ -84,12 +85,21 @@ function merge(stored: StoredShow, { columns, cancelled = stored.cancelled }: In
   return { ...columns, ends_local, over_at, stage: columns.stage ?? stored.stage, cancelled };
 }
 
+/** Members, then shows, as scans and plans lock them, so that an import can run beside a server. */
+async function lockMovedShows(trx: Db, matches: Map<Incoming, StoredShow>, now: Date) {
+  const moved = [...matches].filter(([{ columns }, stored]) => startsApart(stored, columns) > 0);
+  const idsOf = (pairs: typeof moved) => pairs.map(([, { id }]) => id);
+  await lockAttendees(trx, idsOf(moved.filter(([{ columns }]) => columns.starts_at > now)));
+  await sql`select from shows where id = any(${idsOf(moved)}) order by id for update`.execute(trx);
+}
+
 async function save(trx: Db, rows: ListingRow[], options: ImportOptions, now: Date, report: Report) {
   const { shows, uids, series, incomplete } = await collect(trx, rows, options, now, report);
   for (const venueId of [...new Set(shows.map(({ columns }) => columns.venue_id))].sort())
     await lockVenue(trx, venueId);
   const withUids = await findByUid(trx, uids);
   const matches = await matchShows(trx, shows, withUids, report);
+  await lockMovedShows(trx, matches, now);
   const changed: Pick<StoredShow, 'id' | 'artist' | 'cancelled'>[] = [];
 
   for (const [show, stored] of matches) {

@@ -70,6 +70,13 @@ function refuseDifferentShow(stored: StoredShow, wanted: ShowColumns, now: Date)
   if (stored.over_at <= now && wanted.over_at > now) throw refuse('endsAt', "it can't be reopened");
 }
 
+/** Call before locking shows whose start may move: that can change a status, and members are locked first. */
+export async function lockAttendees(trx: Db, showIds: string[]): Promise<void> {
+  await sql`select from users
+    where id in (select user_id from attendance where show_id = any(${showIds}) and status = 'attended')
+    order by id for no key update`.execute(trx);
+}
+
 /** Saves changes to a show, keeping the rule that nobody has attended one that is still to start. */
 export async function updateShow(
   trx: Db,
@@ -106,20 +113,7 @@ export async function editShow(
   if (seen.created_by !== userId) throw forbidden('Only the person who added this show can change it.');
   const venuePlaceId = changes.venuePlaceId ?? seen.venue_id;
   const zone = await lockVenue(trx, venuePlaceId);
-  // A later start can change the status of those who attended, and members are locked before shows.
-  const attended = trx
-    .selectFrom('attendance')
-    .select('user_id')
-    .where('show_id', '=', showId)
-    .where('status', '=', 'attended');
-  if (changes.startsAt)
-    await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', 'in', attended)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
+  if (changes.startsAt) await lockAttendees(trx, [showId]);
   // This lock also holds back new plans, so nobody joins between the check and the change.
   const stored = await show.forUpdate().executeTakeFirstOrThrow();
   const { artist, starts_local: startsAt, ends_local: endsAt, stage } = stored;

@@ -26,8 +26,12 @@ export type StackParams = {
   PlanMeetup: { showId?: string; personId?: string; editId?: string };
 
   Chat: { connectionId: string };
+  MyPosts: undefined;
 
   Settings: undefined;
+  EditProfile: undefined;
+  Blocked: undefined;
+  Ended: undefined;
 };
 
 export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -22,5 +22,5 @@ export interface LocalNotification {
   kind: NotificationKind;
   title: string;
   body: string;
-  target: NotificationTarget;
+  target?: NotificationTarget;
 }

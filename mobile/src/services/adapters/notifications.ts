@@ -25,7 +25,7 @@ async function toNative({ id, kind, title, body, target }: LocalNotification): P
     id,
     title: asText(title),
     body: asText(body),
-    data: target,
+    data: { ...target },
     android: { channelId: kind, pressAction: { id: 'default' } },
   };
 }

@@ -8,6 +8,7 @@ import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
 import type { RootState, StoreAccess } from '../types';
 import { wholeList } from '../wholeList';
+import { connectionEnded, partingChosen } from './parting';
 
 export interface ChatSummary {
   connectionId: string;
@@ -164,10 +165,16 @@ onStreamEvent('messageDeleted', ({ id, connectionId }, store) => {
 });
 
 // Only the server can say whether the chat is gone, or stays as a deleted account's.
-onStreamEvent('connectionEnded', ({ id }, { dispatch, getState }) => {
+onAction(connectionEnded.match, ({ payload: { id } }, { dispatch, getState }) => {
   dispatch(api.util.invalidateTags([LIST]));
-  if (heldThread(getState(), id))
+  if (id && heldThread(getState(), id))
     void dispatch(thread.initiate(id, { subscribe: false, forceRefetch: true }));
+});
+
+onAction(partingChosen.match, ({ payload }, store) => {
+  for (const { connectionId, person } of Object.values(selectChats(store.getState()).data ?? {}))
+    if (person?.id === payload.person.id)
+      store.dispatch(chatApi.util.updateQueryData('thread', connectionId, emptyThread));
 });
 
 onAction(thread.matchRejected, ({ payload, meta }, { dispatch }) => {

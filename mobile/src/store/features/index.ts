@@ -11,3 +11,6 @@ import './reports';
 import './journal';
 import './visitors';
 import './tag';
+import './notifications';
+import './pulse';
+import './settings';

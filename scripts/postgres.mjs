@@ -16,7 +16,7 @@ export function postgresProgram(name) {
   const folder = [
     ...process.env.PATH.split(path.delimiter),
     ...versions.map((version) => path.join(DEBIAN, version, 'bin')),
-  ].find((candidate) => fs.existsSync(path.join(candidate, 'initdb')));
+  ].find((candidate) => ['initdb', name].every((program) => fs.existsSync(path.join(candidate, program))));
   if (!folder) throw new Error('Install PostgreSQL 15 or later, and put its initdb on the PATH.');
   return path.join(folder, name);
 }

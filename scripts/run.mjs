@@ -55,6 +55,10 @@ const TASKS = {
       env: { QUICK_TRIALS: args.includes('--quick') ? '1' : '' },
     });
   },
+  async bench() {
+    await Promise.all([install('bench'), buildServer()]);
+    await run(`tsx bench/main.ts ${args.join(' ')}`);
+  },
   async test() {
     await build();
     if (!findChrome()) await run('playwright install chromium');

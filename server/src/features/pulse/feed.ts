@@ -17,7 +17,7 @@ type Key = [time: string, id: string];
 export const FIRST_PAGE: Key = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 interface PageRow {
-  items: string | null;
+  items: string;
   /** The last item's key, when more follow. */
   next: Key | null;
 }
@@ -33,9 +33,9 @@ const newest = (count: number) => `order by created_at desc, id desc limit ${cou
 /** Turns `keys`, the sort keys of a page and one more, into a PageRow. */
 const PAGE_OF_KEYS = /* sql */ `
   select
-    (select string_agg(
-        (select ${POST_JSON}::text from posts p join users u on u.id = p.author_id where p.id = page.id), ',')
-      from (select id from keys ${newest(POSTS_PER_PAGE)}) page) as items,
+    array_to_json(array(
+      select (select ${POST_JSON} from posts p join users u on u.id = p.author_id where p.id = page.id)
+      from (select id from keys ${newest(POSTS_PER_PAGE)}) page))::text as items,
     (select json_build_array(utc_text(created_at), id)
       from (select * from keys ${newest(1)} offset ${POSTS_PER_PAGE - 1}) last
       where (select count(*) from keys) = ${LOOK_AHEAD}) as next`;
@@ -68,4 +68,4 @@ export const ownPostsPage = prepared<PageRow, [authorId: string, ...before: Key]
 );
 
 export const pageJson = ([row]: PageRow[]) =>
-  `{"items":[${row?.items ?? ''}],"next":${row?.next ? `"${writeCursor(row.next)}"` : null}}`;
+  `{"items":${row?.items},"next":${row?.next ? `"${writeCursor(row.next)}"` : null}}`;

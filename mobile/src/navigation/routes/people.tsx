@@ -1,4 +1,5 @@
 import { KeepPeople } from '../../components/people/KeepPeople';
+import { TagOffer } from '../../components/people/TagOffer';
 import { ConnectionScreen } from '../../screens/ConnectionScreen';
 import { JournalScreen } from '../../screens/JournalScreen';
 import { PastShowScreen } from '../../screens/PastShowScreen';
@@ -43,5 +44,10 @@ export const peopleRoutes: FeatureRoutes = {
       />
     ),
   },
-  Companion: KeepPeople,
+  Companion: ({ navigation }) => (
+    <>
+      <KeepPeople />
+      <TagOffer onOpenTag={() => navigation.navigate('Tag')} />
+    </>
+  ),
 };

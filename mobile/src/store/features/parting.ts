@@ -51,19 +51,13 @@ export const selectPeople = createSelector(
   },
 );
 
-const forgetConnection =
-  (id: string | undefined): Thunk =>
-  (dispatch) => {
-    if (id) for (const endpoint of ['connection', 'thread']) dispatch(forget(endpoint, id));
-  };
-
 export const partWith =
   (parting: Parting): Thunk =>
   (dispatch, getState) => {
     const listed = selectPeople(getState()).find(({ person }) => person.id === parting.person.id);
     const connectionId = parting.connectionId ?? listed?.id;
     void dispatch(partingWrite.submit({ ...parting, connectionId }));
-    dispatch(forgetConnection(connectionId));
+    if (connectionId) for (const cache of ['connection', 'thread']) dispatch(forget(cache, connectionId));
     dispatch(partingChosen(parting));
   };
 
@@ -73,5 +67,5 @@ onAction(connectionEnded.match, ({ payload: { id, personId } }, { dispatch }) =>
   dispatch(editPeople((pages) => dropRow(pages, personId)));
   // A person can appear under any topic, and a removal also changes the key of our code.
   dispatch(api.util.invalidateTags([...TOPICS]));
-  dispatch(forgetConnection(id));
+  if (id) dispatch(forget('connection', id));
 });

@@ -102,7 +102,10 @@ export function SpotChooser({ title, start, startLabel, venue, onPick, onClose }
       scroll={false}
       footer={
         !searching && (
-          <Button title="Use This Spot" onPress={() => onPick({ ...point, label: label.trim() })} />
+          <Button
+            title="Use This Spot"
+            onPress={() => onPick({ ...point, label: label.trim(), suggested: written === undefined })}
+          />
         )
       }
     >

@@ -26,4 +26,6 @@ export interface MapCanvasProps {
 
 export interface Spot extends Point {
   label: string;
+  /** The label came from the nearest venue, and nobody wrote it. */
+  suggested: boolean;
 }

@@ -14,3 +14,5 @@ import './tag';
 import './notifications';
 import './pulse';
 import './settings';
+import './meetups';
+import './meetupReminders';

@@ -1,0 +1,163 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Meetup, meetupForm, type MeetupInput, type ShowDetail } from '@music-social/core';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useNow } from '../../hooks/useNow';
+import { usePeople } from '../../hooks/usePeople';
+import { buzz } from '../../services/adapters/haptics';
+import { offerReminders } from '../../store/features/meetupReminders';
+import { meetupsApi } from '../../store/features/meetups';
+import { around, spotsApi } from '../../store/features/spots';
+import { useAppDispatch, useMe } from '../../store/hooks';
+import { coordinatesLabel } from '../../utils/bearings';
+import { zoneLabel } from '../../utils/placeTime';
+import { dotted } from '../../utils/words';
+import { SpotMap } from '../map/SpotMap';
+import { SpotPicker } from '../map/SpotPicker';
+import type { Spot } from '../map/types';
+import { LeaveGuard } from '../shows/LeaveGuard';
+import { Button, Column, ErrorText, FormField, Screen, Section, showRefusal } from '../ui';
+import { GuestChooser } from './GuestChooser';
+import { TimeFields } from './TimeFields';
+
+// Until the spot's zone is known, a start is past only if it is past everywhere. The server checks again.
+const WESTERNMOST_OFFSET = -12 * 60;
+
+export type MeetupDraft = z.input<typeof MeetupInput>;
+
+export interface MeetupFormProps {
+  title: string;
+  draft: Partial<MeetupDraft> & Pick<MeetupDraft, 'startsAt' | 'endsAt'>;
+  editing?: Meetup;
+  show?: Pick<ShowDetail, 'artist' | 'venueName' | 'lat' | 'lng' | 'connectionsGoing'>;
+  onSaved(id: string): void;
+  onClose(): void;
+}
+
+export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: MeetupFormProps) {
+  const dispatch = useAppDispatch();
+  const { city } = useMe();
+  const now = useNow();
+  const [first] = useState(draft);
+  const [spot, setSpot] = useState(
+    first.lat === undefined || first.lng === undefined ? undefined : { lat: first.lat, lng: first.lng },
+  );
+  const [picking, setPicking] = useState(false);
+  const [exit, setExit] = useState<() => void>();
+  const [plan] = meetupsApi.usePlanMeetupMutation();
+  const [edit] = meetupsApi.useEditMeetupMutation();
+  const clock = spotsApi.useSpotClockQuery(spot ? around(spot, 5) : skipToken).currentData;
+
+  const offsetMinutes = clock?.offsetMinutes ?? WESTERNMOST_OFFSET;
+  const form = useForm<MeetupDraft, unknown, MeetupInput>({
+    defaultValues: first,
+    resolver: zodResolver(meetupForm({ now: () => now, offsetMinutes, savedStart: editing?.startsAt })),
+  });
+  const { control, formState } = form;
+  const { errors, isDirty, isSubmitted, isSubmitting } = formState;
+  const [startsAt, endsAt, placeLabel, inviteeIds = []] = useWatch({
+    control,
+    name: ['startsAt', 'endsAt', 'placeLabel', 'inviteeIds'],
+  });
+  const changed = { shouldDirty: true, shouldValidate: isSubmitted };
+  // A label that we suggested follows the pin; one that a person wrote stays.
+  const [ourLabel, setOurLabel] = useState(editing ? undefined : first.placeLabel);
+
+  const suggested = [
+    ...usePeople().filter(({ person }) => first.inviteeIds?.includes(person.id)),
+    ...(show?.connectionsGoing ?? []).map((person) => ({ person, reason: 'Going to this show' })),
+  ];
+  const zone = clock && zoneLabel({ startsAt: clock.now, timeZone: clock.timeZone });
+
+  function pick({ lat, lng, label, suggested: ours }: Spot) {
+    setSpot({ lat, lng });
+    setOurLabel(ours ? label : undefined);
+    form.setValue('lat', lat, changed);
+    form.setValue('lng', lng, changed);
+    form.setValue('placeLabel', label, changed);
+    setPicking(false);
+  }
+
+  const save = form.handleSubmit(async (input) => {
+    const { data, error } = await (editing ? edit({ ...input, id: editing.id }) : plan(input));
+    if (!data) return showRefusal(form, error);
+    buzz('success');
+    setExit(() => () => onSaved(data.id));
+    void dispatch(offerReminders());
+  });
+
+  const footer = (
+    <>
+      <ErrorText>
+        {errors.root?.message ??
+          (Object.keys(errors).length ? 'Not saved yet. Check the marked fields.' : undefined)}
+      </ErrorText>
+      <Button title={editing ? 'Save Changes' : 'Create Meetup'} busy={isSubmitting} onPress={save} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={show && dotted(show.artist, show.venueName)}
+      onClose={onClose}
+      footer={footer}
+    >
+      <FormField control={control} name="title" label="Title" placeholder="Drinks before the show" />
+      <Section title="Where">
+        {spot && <SpotMap height={140} pins={[{ ...spot, id: 'spot', label: '' }]} />}
+        <Column gap="xs">
+          <Button
+            title={spot ? 'Move the Pin' : 'Choose a Spot'}
+            icon="location-outline"
+            look="outlined"
+            onPress={() => setPicking(true)}
+          />
+          <ErrorText>{errors.lat?.message}</ErrorText>
+        </Column>
+        {spot && (
+          <FormField
+            control={control}
+            name="placeLabel"
+            label="Spot"
+            placeholder="Left of the sound desk"
+            hint={coordinatesLabel(spot)}
+          />
+        )}
+      </Section>
+      <Section title="When">
+        <TimeFields
+          startsAt={startsAt}
+          endsAt={endsAt}
+          errors={{ startsAt: errors.startsAt?.message, endsAt: errors.endsAt?.message }}
+          hint={zone && `These are in ${zone}.`}
+          onChange={(times) => {
+            form.setValue('startsAt', times.startsAt, changed);
+            form.setValue('endsAt', times.endsAt, changed);
+          }}
+        />
+      </Section>
+      {!editing && (
+        <Section title={inviteeIds.length ? `Who · ${inviteeIds.length} invited` : 'Who'}>
+          <GuestChooser
+            chosen={inviteeIds}
+            suggested={suggested}
+            error={errors.inviteeIds?.message}
+            onChange={(ids) => form.setValue('inviteeIds', ids, changed)}
+          />
+        </Section>
+      )}
+      <SpotPicker
+        visible={picking}
+        title="Choose a spot"
+        start={spot ?? city}
+        startLabel={placeLabel && placeLabel !== ourLabel ? placeLabel : undefined}
+        venue={show && { lat: show.lat, lng: show.lng, name: show.venueName }}
+        onPick={pick}
+        onClose={() => setPicking(false)}
+      />
+      <LeaveGuard unsaved={isDirty} exit={exit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+/** Sums on wall-clock times such as `2027-10-31T21:00`, which belong to the spot and not to the phone. */
+import {
+  HOUR,
+  MINUTE,
+  NIGHT_ENDS_AT_HOUR,
+  placeTime,
+  shiftDate,
+  venueClock,
+  venueDate,
+} from '@music-social/core';
+
+const QUARTER = 15 * MINUTE;
+const BEFORE_THE_SHOW = 30 * MINUTE;
+
+const read = (time: string) =>
+  placeTime.safeParse(time).success ? Date.parse(`${time.slice(0, 16)}Z`) : NaN;
+const write = (moment: number) => new Date(moment).toISOString().slice(0, 16);
+
+/** Nothing unless both are whole times, in order. */
+export function lengthBetween(start: string, end: string): number | undefined {
+  const length = read(end) - read(start);
+  return length > 0 ? length : undefined;
+}
+
+export const endAfter = (start: string, length: number) =>
+  Number.isNaN(read(start)) ? undefined : write(read(start) + length);
+
+/** An hour from shortly before the show, or from the next round time that leaves room to get there. */
+export function suggestedTimes(now: string, showStart?: string) {
+  const soonest = Math.ceil((read(now) + QUARTER) / QUARTER) * QUARTER;
+  const start = Math.max(soonest, showStart ? read(showStart) - BEFORE_THE_SHOW : 0);
+  return { startsAt: write(start), endsAt: write(start + HOUR) };
+}
+
+/** Dates an end by its clock: after an evening start, 00:30 is the next morning. */
+export function endOnSameNight(start: string, end: string): string {
+  const clock = venueClock(end);
+  if (!clock || Number.isNaN(read(start))) return end;
+  const overnight = parseInt(clock, 10) < NIGHT_ENDS_AT_HOUR && venueClock(start) >= '12:00';
+  return `${shiftDate(venueDate(start), overnight ? 1 : 0)}T${clock}`;
+}

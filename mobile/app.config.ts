@@ -1,13 +1,129 @@
+/** The native projects are generated from this file. The server's address decides every link setting. */
 import type { ExpoConfig } from 'expo/config';
+
+const { PUBLIC_URL, APP_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, WEB_BASE_URL } = process.env;
+
+const server = new URL(PUBLIC_URL || 'http://localhost:4000');
+const secure = server.protocol === 'https:';
+const appId = APP_ID || 'app.musicsocial';
+
+const ourLinks = ['/u/', '/t/', '/m/'].map((pathPrefix) => ({
+  scheme: secure ? 'https' : 'http',
+  host: server.hostname,
+  ...(server.port && { port: server.port }),
+  pathPrefix,
+}));
+
+const PAGE = { light: '#F0F4F8', dark: '#06080F' };
+
+const REASONS = {
+  camera: 'Scan the code of someone you meet.',
+  nfc: "Tap someone's tag to connect, or write your own.",
+  location: 'Find your city, the show you are at, and the spot for a meetup.',
+  calendar: 'Add a meetup to your calendar.',
+  photos: 'Choose your profile photo.',
+};
 
 const config: ExpoConfig = {
   name: 'Music Social',
   slug: 'music-social',
   scheme: 'musicsocial',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  experiments: { baseUrl: '/app', reactCompiler: true },
-  extra: { serverUrl: process.env.PUBLIC_URL ?? 'http://localhost:4000' },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    // Both systems verify links over HTTPS only.
+    associatedDomains: secure ? [`applinks:${server.host}`] : undefined,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: !secure,
+        NSAllowsLocalNetworking: secure || undefined,
+      },
+    },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE.dark,
+    },
+    intentFilters: [
+      { action: 'VIEW', autoVerify: secure, category: ['BROWSABLE', 'DEFAULT'], data: ourLinks },
+    ],
+    permissions: ['POST_NOTIFICATIONS'],
+    // Libraries and Expo's template ask for these, for features that the app does not use.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
+      'SCHEDULE_EXACT_ALARM',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['./plugins/withTagLinks', ourLinks],
+    // The App Store refuses the older NDEF entitlement; the TAG one covers the same tags.
+    ['react-native-nfc-manager', { nfcPermission: REASONS.nfc, includeNdefEntitlement: false }],
+    [
+      'expo-camera',
+      { cameraPermission: REASONS.camera, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: REASONS.photos, cameraPermission: REASONS.camera, microphonePermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: REASONS.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        calendarPermission: REASONS.calendar,
+        writeOnlyCalendarPermission: REASONS.calendar,
+        remindersPermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: PAGE.light,
+        dark: { image: './assets/splash-dark.png', backgroundColor: PAGE.dark },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          usesCleartextTraffic: !secure,
+          // Notifee ships its Android core inside its npm package. The path starts at android/app.
+          extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'],
+        },
+      },
+    ],
+  ],
+  // A base URL would also move a phone build's assets, so only the web build sets one.
+  experiments: { baseUrl: WEB_BASE_URL, reactCompiler: true },
+  extra: {
+    serverUrl: server.origin,
+    googleMaps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+  },
 };
 
 export default config;

@@ -106,7 +106,11 @@ export const buildWeb = () =>
       output: 'mobile/dist/web',
     },
     async () => {
-      await run('expo export --platform web --output-dir dist/web', { cwd: 'mobile', ...QUIET });
+      await run('expo export --platform web --output-dir dist/web', {
+        cwd: 'mobile',
+        env: { WEB_BASE_URL: '/app' },
+        ...QUIET,
+      });
       await run('node scripts/finishWeb.mjs', QUIET);
     },
   );

@@ -6,10 +6,12 @@ import { MyCode } from '../components/connect/MyCode';
 import { Notices } from '../components/connect/Notices';
 import { PasteSheet } from '../components/connect/PasteSheet';
 import { ScanQueue } from '../components/connect/ScanQueue';
+import { TagStatus } from '../components/tag/TagStatus';
 import { Button, Inline, Loaded, Screen, Skeleton, Text } from '../components/ui';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useInForeground } from '../hooks/useInForeground';
 import { useMyCode } from '../hooks/useMyCode';
+import { useTagListener } from '../hooks/useTagListener';
 import { openCameraSettings } from '../services/adapters/cameraSettings';
 import { shareLink } from '../services/adapters/sharing';
 import { connectApi } from '../store/features/connect';
@@ -22,13 +24,14 @@ interface ConnectScreenProps {
   onOpenConnection(id: string): void;
 }
 
-export function ConnectScreen({ focused, onScan, onOpenConnection }: ConnectScreenProps) {
+export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: ConnectScreenProps) {
   const code = useMyCode();
   const keyQuery = connectApi.useConnectKeyQuery(undefined, { refetchOnMountOrArgChange: !code });
   const [camera] = useCameraAccess(focused);
   const [pasting, setPasting] = useState(false);
   const confirming = useAppSelector((state) => state.device.openedLink !== null);
   const showing = useInForeground() && focused && !confirming && !pasting;
+  useTagListener(focused);
 
   const footer = (
     <>
@@ -71,6 +74,7 @@ export function ConnectScreen({ focused, onScan, onOpenConnection }: ConnectScre
           onPress={() => setPasting(true)}
         />
       </Inline>
+      <TagStatus onOpen={onOpenTag} />
       <PasteSheet visible={pasting} onClose={() => setPasting(false)} />
     </Screen>
   );

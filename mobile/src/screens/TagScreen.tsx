@@ -8,7 +8,9 @@ import { WriteElsewhereSheet } from '../components/tag/WriteElsewhereSheet';
 import { AskSheet, Button, Icon, type IconName, Loaded, Row, Screen, Text } from '../components/ui';
 import { useTagSession } from '../hooks/useTagSession';
 import { nfc } from '../services/adapters/nfc';
+import { TAG_PROBLEMS } from '../services/tagProblems';
 import { tagApi } from '../store/features/tag';
+import { space } from '../theme';
 
 const leading = (name: IconName) => <Icon name={name} size={24} />;
 
@@ -78,8 +80,13 @@ export function TagScreen({ onBack }: { onBack(): void }) {
     <Screen title="Your tag" onBack={onBack} busy={query.isFetching && tag !== undefined} footer={footer()}>
       <Loaded query={query}>
         {(mine) => (
-          <View style={{ flexGrow: 1, gap: 18, justifyContent: mine.tag ? 'flex-start' : 'center' }}>
+          <View style={{ flexGrow: 1, gap: space.md, justifyContent: mine.tag ? 'flex-start' : 'center' }}>
             <TagHero tag={mine.tag} step={step} />
+            {nfcState === 'missing' && !mine.tag && (
+              <Text variant="small" colour="muted" centred>
+                {TAG_PROBLEMS.noNfc}
+              </Text>
+            )}
             {mine.tag && step.name !== 'waiting' && actions(mine.tag)}
           </View>
         )}

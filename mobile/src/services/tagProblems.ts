@@ -2,7 +2,7 @@
 import { APP_NAME } from '@music-social/core';
 
 export const TAG_PROBLEMS = {
-  noNfc: "This phone can't read NFC tags. Your code works without one.",
+  noNfc: "This device has no NFC reader, so you'll write your tag with another.",
   nfcOff: 'NFC is off. Turn it on in Settings, then try again.',
   readOnly: "That tag is locked, so it can't be written. Try a blank one.",
   tooSmall: 'That tag is too small for your link. Use an NTAG213 or larger.',

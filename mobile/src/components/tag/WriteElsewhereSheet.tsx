@@ -30,7 +30,7 @@ export function WriteElsewhereSheet({ visible, replacing, onLinked, onClose }: W
     <AskSheet
       visible={visible}
       title="Write this link to your tag"
-      message="This device can't write tags. With any NFC writing app, save the link as a single URL record, then activate it here."
+      message="With any NFC writing app, save the link as a single URL record, then activate it here."
       confirmTitle="Activate Tag"
       busy={isLoading}
       onConfirm={confirm}

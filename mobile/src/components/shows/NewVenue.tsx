@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type City, Place, PlaceInput, type Point } from '@music-social/core';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { asFailure } from '../../services/http';
 import { toast } from '../../services/toasts';
 import { showsApi } from '../../store/features/shows';
 import { SpotPicker } from '../map/SpotPicker';
+import type { Spot } from '../map/types';
 import { Button, Card, ErrorText, FormField, showRefusal, Text } from '../ui';
 
 const Words = PlaceInput.pick({ name: true, address: true });
@@ -19,14 +20,16 @@ interface NewVenueProps {
 
 export function NewVenue({ name, city, onAdded, onCancel }: NewVenueProps) {
   const form = useForm({ resolver: zodResolver(Words), defaultValues: { name, address: '' } });
+  const typedName = useWatch({ control: form.control, name: 'name' });
   const [picking, setPicking] = useState(false);
   const [pin, setPin] = useState<Point>(city);
   const [addVenue, { isLoading }] = showsApi.useAddVenueMutation();
 
-  async function save({ lat, lng }: Point) {
+  async function save({ lat, lng, label }: Spot) {
+if (label) form.setValue('name', label);
     setPicking(false);
     setPin({ lat, lng });
-    const { data, error } = await addVenue({ ...Words.parse(form.getValues()), lat, lng, cityId: city.id });
+    const { data, error } = await addVenue({ ...form.getValues(), lat, lng, cityId: city.id });
     const existing = Place.safeParse(asFailure(error).existing).data;
     if (existing) toast(`${existing.name} was already listed there.`);
     const venue = data ?? existing;
@@ -51,7 +54,7 @@ export function NewVenue({ name, city, onAdded, onCancel }: NewVenueProps) {
       <SpotPicker
         visible={picking}
         title="Pin the venue"
-        start={pin}
+        start={pin} startLabel={typedName}
         onPick={save}
         onClose={() => setPicking(false)}
       />

@@ -14,6 +14,8 @@ const smallControls = (page: Page) =>
         (control) =>
           control.checkVisibility({ visibilityProperty: true }) && !control.closest('[aria-hidden=true]'),
       )
+      // The calendar marks its month captions as disabled buttons, which nobody can press.
+      .filter((control) => control.ariaDisabled !== 'true')
       .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
       .map((control) => control.ariaLabel ?? control.textContent),
   );

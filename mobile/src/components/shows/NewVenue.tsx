@@ -26,7 +26,7 @@ export function NewVenue({ name, city, onAdded, onCancel }: NewVenueProps) {
   const [addVenue, { isLoading }] = showsApi.useAddVenueMutation();
 
   async function save({ lat, lng, label }: Spot) {
-if (label) form.setValue('name', label);
+    if (label) form.setValue('name', label);
     setPicking(false);
     setPin({ lat, lng });
     const { data, error } = await addVenue({ ...form.getValues(), lat, lng, cityId: city.id });
@@ -54,7 +54,8 @@ if (label) form.setValue('name', label);
       <SpotPicker
         visible={picking}
         title="Pin the venue"
-        start={pin} startLabel={typedName}
+        start={pin}
+        startLabel={typedName}
         onPick={save}
         onClose={() => setPicking(false)}
       />

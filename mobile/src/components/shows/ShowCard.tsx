@@ -1,4 +1,4 @@
-import { type Show, showPhase } from '@music-social/core';
+import { type Show, showPhase, venueClock } from '@music-social/core';
 import { StyleSheet, View } from 'react-native';
 import { useHiddenPeople } from '../../hooks/usePeople';
 import { STATUS_TITLES } from '../../store/features/plans';
@@ -7,7 +7,7 @@ import { dayLabel, hoursLabel, placeTimeLabel, zoneLabel } from '../../utils/pla
 import { dotted } from '../../utils/words';
 import { AvatarStack, Card, Inline, Text } from '../ui';
 import { ShowArt } from './ShowArt';
-import { PlanBadge, StateBadge, stateOf } from './ShowBadges';
+import { PlanBadge, stateOf } from './ShowBadges';
 
 export const goingLabel = (show: Show, now: number) =>
   `${show.goingCount.toLocaleString('en')} ${showPhase(show, now) === 'over' ? 'went' : 'going'}`;
@@ -16,6 +16,13 @@ function crowdLabel(show: Show, now: number) {
   const [first, ...rest] = show.faces;
   if (!first) return show.goingCount > 0 && goingLabel(show, now);
   return dotted(rest.length ? `${first.displayName} and more` : first.displayName, goingLabel(show, now));
+}
+
+function timeLine(show: Show, now: number, underDate?: string) {
+  const until = showPhase(show, now) === 'running' && !show.cancelled && show.endsAt;
+  const day = dayLabel(until || show.startsAt);
+  const date = day !== underDate && day;
+  return until ? `until ${dotted(date, venueClock(until))}` : dotted(date, hoursLabel(show));
 }
 
 interface ShowCardProps {
@@ -29,7 +36,6 @@ interface ShowCardProps {
 export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProps) {
   const hidden = useHiddenPeople();
   const show = { ...listed, faces: listed.faces.filter(({ id }) => !hidden.has(id)) };
-  const day = dayLabel(show.startsAt);
   const where = dotted(show.venueName, show.stage);
   const crowd = crowdLabel(show, now);
   const state = stateOf(show, now);
@@ -40,8 +46,8 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
       <Inline style={styles.top}>
         <ShowArt artist={show.artist} bars={6} style={styles.art} />
         <View style={styles.words}>
-          <Text variant="smallLabel" colour={show.cancelled ? 'muted' : 'accent'}>
-            {dotted(day !== underDate && day, hoursLabel(show), zoneLabel(show))}
+          <Text variant="smallLabel" colour={show.cancelled ? 'danger' : state ? 'live' : 'accent'}>
+            {dotted(state, timeLine(show, now, underDate), zoneLabel(show))}
           </Text>
           <Text variant="subheading" style={show.cancelled && styles.struck}>
             {show.artist}
@@ -51,18 +57,15 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
           </Text>
         </View>
       </Inline>
-      {crowd || state || plan ? (
+      {crowd || plan ? (
         <Inline wrap>
-          <Inline style={styles.crowd}>
-            {show.faces.length > 0 && <AvatarStack people={show.faces.slice(0, 3)} />}
+          <PlanBadge status={show.myStatus} />
+          {show.faces.length > 0 && <AvatarStack people={show.faces.slice(0, 3)} />}
+          {crowd ? (
             <Text variant="smallLabel" colour="secondary">
-              {crowd || ''}
+              {crowd}
             </Text>
-          </Inline>
-          <Inline wrap gap="xs">
-            <StateBadge show={show} now={now} />
-            <PlanBadge status={show.myStatus} />
-          </Inline>
+          ) : null}
         </Inline>
       ) : null}
     </Card>
@@ -74,6 +77,5 @@ const styles = StyleSheet.create({
   top: { gap: 14, alignItems: 'flex-start' },
   art: { width: 64, height: 64, borderRadius: radius.md },
   words: { flex: 1, minWidth: 0 },
-  crowd: { flexGrow: 1, flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -232,3 +232,8 @@ test("a spreadsheet's whole day number is midnight, unless another column has th
     { startsAt: '2027-04-04T20:00:00+02:00', endsAt: null },
   ]);
 });
+
+test('windows-1252 keeps the letters and signs that Latin-1 lacks', () => {
+  const file = write(Buffer.from('Guns N\x92 Roses \x96 \x8aum \x805', 'latin1'));
+  expect(readSource(file, { encoding: 'windows-1252' }).text).toBe('Guns N’ Roses – Šum €5');
+});

@@ -30,7 +30,9 @@ function readBytes(file: string): Buffer {
 
 function decode(bytes: Buffer, encoding: string): string {
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    // Unless it is streaming, Node reads windows-1252 as Latin-1, which has no ’, – or €.
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw new OperatorError(
       `This file isn't ${encoding} text. Save it as UTF-8 CSV, ICS or GeoJSON, or name its encoding, ` +

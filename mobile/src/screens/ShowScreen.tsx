@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SpotMap } from '../components/map/SpotMap';
 import { ReportSheet } from '../components/ReportSheet';
+import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { CancelShow } from '../components/shows/CancelShow';
 import { ConnectionsGoing } from '../components/shows/ConnectionsGoing';
 import { PlanBar } from '../components/shows/PlanBar';
@@ -69,6 +70,7 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
             onPress={() => openDirections(show, show.venueName)}
           />
         </Inline>
+        <UpcomingMeetups showId={show.id} onOpen={ways.onOpenMeetup} />
       </Column>
       <ConnectionsGoing
         people={show.connectionsGoing ?? show.faces}

@@ -2,6 +2,7 @@ import type { City } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CitySheet } from '../components/CitySheet';
+import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { DidYouGo } from '../components/shows/DidYouGo';
 import { ShowCard } from '../components/shows/ShowCard';
 import { ShowFilterBar } from '../components/shows/ShowFilterBar';
@@ -46,7 +47,7 @@ interface ShowsScreenProps {
   onAddShow(city: City): void;
 }
 
-export function ShowsScreen({ onOpenShow, onAddShow }: ShowsScreenProps) {
+export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreenProps) {
   const home = useMe().city;
   const now = useNow();
   const [trip, setTrip] = useState<City>();
@@ -83,6 +84,7 @@ export function ShowsScreen({ onOpenShow, onAddShow }: ShowsScreenProps) {
       <SearchField label="Search artists and venues" maxLength={100} value={text} onChangeText={setText} />
       <ShowFilterBar filters={filters} onChange={setFilters} />
       {!narrowed && <DidYouGo now={now} />}
+      {!narrowed && <UpcomingMeetups onOpen={onOpenMeetup} />}
     </Column>
   );
 

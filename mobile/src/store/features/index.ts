@@ -15,4 +15,3 @@ import './notifications';
 import './pulse';
 import './settings';
 import './meetups';
-import './meetupReminders';

@@ -1,14 +1,11 @@
 /** Keeps the phone's scheduled reminders equal to what the app has heard. */
 import { type Meetup, MINUTE, venueClock } from '@music-social/core';
-import { isAnyOf } from '@reduxjs/toolkit';
 import {
   askToNotify,
   cancelNotification,
   scheduledNotificationIds,
   scheduleNotification,
 } from '../../services/adapters/notifications';
-import { onAction } from '../reactions';
-import { sessionLost, signedOut } from '../session';
 import type { RootState, Thunk } from '../types';
 import { selectMeetups } from './meetups';
 
@@ -50,5 +47,3 @@ export const syncReminders = (): Thunk => (_dispatch, getState) => {
 export const offerReminders = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   if (getState().session.me?.settings.notifyReminders && (await askToNotify())) dispatch(syncReminders());
 };
-
-onAction(isAnyOf(signedOut, sessionLost), (_, { dispatch }) => dispatch(syncReminders()));

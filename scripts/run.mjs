@@ -59,6 +59,10 @@ const TASKS = {
     await Promise.all([install('bench'), buildServer()]);
     await run(`tsx bench/main.ts ${args.join(' ')}`);
   },
+  async screenshots() {
+    await build();
+    await run('tsx e2e/screenshots.ts');
+  },
   async test() {
     await build();
     if (!findChrome()) await run('playwright install chromium');

@@ -51,10 +51,10 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
     <Screen title="Connect" footer={footer}>
       <Notices onOpenConnection={onOpenConnection} />
       <ScanQueue />
-      <MissedScans onOpenConnection={onOpenConnection} />
       <Loaded query={{ ...keyQuery, currentData: code }} skeleton={<Skeleton count={1} height={356} />}>
         {(link) => <MyCode link={link} showing={showing} />}
       </Loaded>
+      <MissedScans onOpenConnection={onOpenConnection} />
       <Inline wrap>
         <Button
           title="Share My Link"

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Brightness from 'expo-brightness';
+import * as Camera from 'expo-camera';
+import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
+import { Linking } from 'react-native';
+import { connect, ok } from '../../server/test/support/client';
+import { itemsOf } from '../../server/test/support/connecting';
+import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
+import './support/liveStream';
+
+const openSheets = () => screen.queryAllByText('Save this connection').length;
+
+beforeEach(() => Object.assign(Camera.permission, { status: 'granted', granted: true, canAskAgain: true }));
+
+test('a camera that reports one code many times opens one sheet, without waiting for the server', async () => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const { url } = await ok(ben.get('/connect/code'));
+  await server.misbehave({ route: 'GET /users/:handle', token: ana.token, drop: 'request', times: 5 });
+  await launch(ana);
+  await tap('Connect');
+  await tap('Scan');
+  await tap('Turn Torch On');
+  const { onBarcodeScanned, enableTorch } = (await screen.findByTestId('camera')).props;
+  expect(enableTorch).toBe(true);
+  const report = (data) =>
+    act(() => {
+      for (let frame = 0; frame < 20; frame++) onBarcodeScanned({ data });
+    });
+
+  report('https://elsewhere.example/menu');
+  expect(screen.getByText(/isn't a Music Social code/)).toBeOnTheScreen();
+  report(url);
+  await waitFor(() => expect(openSheets()).toBe(1));
+  expect(screen.getByText(`@${ben.handle}`)).toBeOnTheScreen();
+  await tap('Save');
+  await waitFor(() => expect(openSheets()).toBe(0));
+  report(url);
+  expect(openSheets()).toBe(0);
+  await waitFor(async () => expect(await itemsOf(ben, '/notices')).toMatchObject([{ meetings: [{}] }]));
+});
+
+test('with the camera denied, Scan gives way to Settings and your code still connects you', async () => {
+  Object.assign(Camera.permission, { status: 'denied', granted: false, canAskAgain: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const ana = await server.signUp('Ana');
+  await launch(ana);
+  await tap('Connect');
+  await tap('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText('Scan')).toBeDisabled();
+
+  await screen.findByLabelText('Your QR code');
+  const light = () => [Brightness.display.brightness, KeepAwake.holds.size];
+  await waitFor(() => expect(light()).toEqual([1, 1]));
+  const { secret } = await ok(ana.get('/connect/key'));
+  await waitFor(async () => expect(await AsyncStorage.getItem('saved.cache')).toContain('connectKey'));
+  expect(await AsyncStorage.getItem('saved.cache')).not.toContain(secret);
+
+  const ben = await server.signUp('Ben');
+  Haptics.notificationAsync.mockClear();
+  await connect(ben, ana);
+  await screen.findByText('Ben connected with you');
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  await tap('People');
+  await waitFor(() => expect(light()).toEqual([0.3, 0]));
+});
+
+test('a link opened while signed out waits through sign-in, and then for Save', async () => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const { url } = await ok(ben.get('/connect/code'));
+  await freshPhone();
+  await AsyncStorage.setItem('saved.device', JSON.stringify({ openedLink: JSON.stringify(url) }));
+  relaunch();
+  await type('Email', ana.email);
+  await tap('Send Code');
+  await screen.findByLabelText('Six-digit code');
+  await type('Six-digit code', await server.latestCode(ana.email));
+  await tap('Sign In');
+
+  await screen.findByText('Ben');
+  expect(await itemsOf(ben, '/connections')).toEqual([]);
+  await tap('Save');
+  await waitFor(async () => expect(await itemsOf(ben, '/connections')).toHaveLength(1));
+});

@@ -2,6 +2,7 @@
 import type { Connection, ConnectionRow } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { Meetings } from '../components/people/Meetings';
 import { PartingSheet } from '../components/people/PartingSheet';
 import { PrivateNote } from '../components/people/PrivateNote';
@@ -51,6 +52,7 @@ export function ConnectionScreen({
   onMessage,
   onPlanMeetup,
   onOpenShow,
+  onOpenMeetup,
 }: ConnectionScreenProps) {
   const query = peopleApi.useConnectionQuery(id);
   const row = usePeople().find((other) => other.id === id);
@@ -125,6 +127,7 @@ export function ConnectionScreen({
           />
         )
       )}
+      <UpcomingMeetups personId={person.id} onOpen={onOpenMeetup} />
       <View>
         <Row
           title="Remove"

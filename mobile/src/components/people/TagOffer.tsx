@@ -11,7 +11,7 @@ const SHEET_LEAVES_MS = 600;
 /** After a removal or a block, offers to replace the tag whose link that person may have kept. */
 export function TagOffer({ onOpenTag }: { onOpenTag(): void }) {
   const dispatch = useAppDispatch();
-  const hasTag = Boolean(tagApi.endpoints.myTag.useQueryState().data?.tag);
+  const hasTag = Boolean(tagApi.useMyTagQuery().data?.tag);
   const [offer, setOffer] = useState({ name: '', visible: false });
   const close = () => setOffer({ ...offer, visible: false });
 

@@ -1,13 +1,29 @@
 /** The one place that uses react-native-paper-dates. Its scrolling calendar is the one whose targets fit a thumb. */
 import { addYears } from 'date-fns';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 import { space } from '../theme';
 import { calendarDay, dateOfDay } from '../utils/placeTime';
-import { Button, Inline } from './ui';
+import { Button, Inline, Text } from './ui';
 
 const SHARED = { locale: 'en-GB', startWeekOnMonday: true, startYear: 1940, endYear: 2099 };
+
+/** The library dims its month captions and sets its days small, so it gets a stronger ink and our body type. */
+function Frame({ children }: { children: ReactNode }) {
+  const paper = usePaperTheme();
+  const theme = {
+    ...paper,
+    colors: { ...paper.colors, onSurfaceVariant: paper.colors.onSurface },
+    fonts: { ...paper.fonts, bodySmall: paper.fonts.bodyLarge },
+  };
+  return (
+    <View style={styles.frame}>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </View>
+  );
+}
 
 export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: string): void }) {
   const [opensAt, setOpensAt] = useState(() => (date ? calendarDay(date) : new Date()));
@@ -28,7 +44,7 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
   };
   return (
     <View>
-      <View style={styles.frame}>
+      <Frame>
         <Calendar
           {...SHARED}
           key={opensAt.getTime()}
@@ -37,9 +53,12 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
           dates={date ? [calendarDay(date)] : []}
           onChange={({ datePressed }) => onChoose(dateOfDay(datePressed))}
         />
-      </View>
+      </Frame>
       <Inline style={styles.years}>
         {jump(-1)}
+        <Text variant="small" colour="muted" centred>
+          Scroll for more months
+        </Text>
         {jump(1)}
       </Inline>
     </View>
@@ -53,7 +72,7 @@ export interface DateRange {
 
 export function RangeCalendar({ from, to, onChange }: DateRange & { onChange(range: DateRange): void }) {
   return (
-    <View style={styles.frame}>
+    <Frame>
       <Calendar
         {...SHARED}
         mode="range"
@@ -63,7 +82,7 @@ export function RangeCalendar({ from, to, onChange }: DateRange & { onChange(ran
           onChange({ from: startDate && dateOfDay(startDate), to: endDate && dateOfDay(endDate) })
         }
       />
-    </View>
+    </Frame>
   );
 }
 

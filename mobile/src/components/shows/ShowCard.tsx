@@ -59,7 +59,11 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
       </Inline>
       {crowd || plan ? (
         <Inline wrap>
-          <PlanBadge status={show.myStatus} />
+          {plan ? (
+            <View>
+              <PlanBadge status={show.myStatus} />
+            </View>
+          ) : null}
           {show.faces.length > 0 && <AvatarStack people={show.faces.slice(0, 3)} />}
           {crowd ? (
             <Text variant="smallLabel" colour="secondary">

@@ -80,7 +80,7 @@ create table attendance (
   updated_at timestamptz(3) not null,
   -- Orders the attendee list, so that its cursors say nothing about a stranger.
   ticket uuid not null default gen_random_uuid(),
-  primary key (user_id, show_id)
+  primary key (user_id, show_id) include (status)
 );
 create index on attendance (show_id, user_id) include (status);
 create index on attendance (show_id, ticket) where status <> 'interested';

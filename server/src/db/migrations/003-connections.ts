@@ -102,8 +102,10 @@ create index on tags (owner_id);
 create unique index on tags (owner_id) where state <> 'unlinked';
 
 -- For people who may be strangers, such as a show's attendees. Between connections, edges already answers.
-create function blocked_pair(one uuid, other uuid) returns boolean language sql stable
+create function blocked_pair(one uuid, other uuid) returns boolean language plpgsql stable as $$
+begin
   return exists (select from blocks where (blocker_id, blocked_id) in ((one, other), (other, one)));
+end $$;
 `;
 
 export const connections = tables + edgeUpkeep + connecting;

@@ -55,7 +55,9 @@ function load() {
       .get(band)
       ?.push(entry);
   }
-  return { largestFirst, byLatitude, byId: new Map(largestFirst.map((entry) => [entry.id, entry])) };
+  // Searching one long text is many times quicker than visiting each entry.
+  const names = largestFirst.map(({ key }, rank) => `${key}\t${rank}\n`).join('');
+  return { largestFirst, byLatitude, names, byId: new Map(largestFirst.map((entry) => [entry.id, entry])) };
 }
 
 let loaded: ReturnType<typeof load> | undefined;
@@ -70,13 +72,22 @@ export function findCity(id: string): City | undefined {
   return entry && toCity(entry);
 }
 
+function* entriesMentioning(text: string): Iterable<Entry> {
+  const { names, largestFirst } = gazetteer();
+  for (let at = names.indexOf(text); at >= 0 && at < names.length; at = names.indexOf(text, at + 1)) {
+    at = names.indexOf('\n', at);
+    const entry = largestFirst[Number(names.slice(names.lastIndexOf('\t', at) + 1, at))];
+    if (entry) yield entry;
+  }
+}
+
 /** Largest first. What follows a comma narrows by region or country, as in `Portland, Maine`. */
 export function searchCities(query: string, limit: number): City[] {
   const [name = '', ...areas] = query.split(',').map(foldName);
   const inArea = (entry: Entry) =>
     areas.every((area) => foldName(entry.region).startsWith(area) || entry.country.toLowerCase() === area);
   const found: Entry[] = [];
-  for (const entry of gazetteer().largestFirst) {
+  for (const entry of entriesMentioning(name)) {
     // A small town typed in full is kept even behind many larger names that contain it.
     const matches = found.length < limit ? entry.key.includes(name) : entry.key === name;
     if (matches && inArea(entry)) found.push(entry);

@@ -20,21 +20,21 @@ export type ResolvedCode =
 
 type Lookup = [keyId: string | null, tagId: string | null, handle: string | null, showId: string | null];
 
-/** The first of the two statements behind POST /connections. */
+/** The first of the two statements behind POST /connections. `(select …)` stops a null from getting its own plan. */
 export const findCodeOwner = prepared<
   { ownerId: string; secret: string | null; showStartsAt: Date | null },
   Lookup
 >(
   'find-code-owner',
   /* sql */ `
-  select a.id as "ownerId", code.secret, (select starts_at from shows where id = $4) as "showStartsAt"
+  select a.id as "ownerId", code.secret, (select starts_at from shows where id = (select $4::uuid)) as "showStartsAt"
   from (
-    select account_id, connect_secret from sessions where connect_key_id = $1
+    select account_id, connect_secret from sessions where connect_key_id = (select $1::text)
     union all
-    select owner_id, null from tags where id = $2 and state = 'active'
+    select owner_id, null from tags where id = (select $2::text) and state = 'active'
   ) code (owner_id, secret)
   join accounts a on a.id = code.owner_id and a.suspended_at is null
-  where $3::text is null or a.id = (select account_id from handles where handle = $3)`,
+  where (select $3::text) is null or a.id = (select account_id from handles where handle = (select $3))`,
 );
 
 const DEAD = { state: 'dead' } as const;

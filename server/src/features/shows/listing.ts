@@ -50,45 +50,58 @@ const CONNECTIONS = /* sql */ `and s.id in (
   select a.show_id from edges e join attendance a on a.user_id = e.peer_id
   where e.member_id = $1 and a.status <> 'interested')`;
 
+// The cells near the centre, and those of venues added for the city, found by hopping along their index.
+const CELLS = /* sql */ `
+  with recursive added(cell) as (
+    select min(grid_cell(lat, lng)) from venues where city_id = (select $2::text)
+    union all
+    select (select min(grid_cell(lat, lng)) from venues where city_id = (select $2) and grid_cell(lat, lng) > cell)
+    from added where cell is not null)
+  select unnest((select $5::integer[])) union select cell from added where cell is not null`;
+
+// One subquery, because the planner would multiply its guesses at each test and expect no rows at all.
+const WANTED = /* sql */ `(
+  select s.over_at > $7::timestamptz and s.starts_local collate "C" < $10
+    and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
+    and ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
+    and ($6::uuid is null or v.id = $6)
+    and (strpos(s.artist_key, $11) > 0 or strpos(v.name_key, $11) > 0)
+  from venues v where v.id = s.venue_id)`;
+
+/** Values are wrapped in `(select …)`, so that one plan serves them all and it reads the index in order. */
 function build({ atVenue, mine, connections, past }: Kind) {
   const order = past ? 'starts_at desc, id desc' : 'starts_at, id';
-  const firstRows = `order by ${order} limit ${SHOWS_PER_PAGE + 1}`;
-  const matching = (narrowed: string) => /* sql */ `
-    select s.id, s.starts_at from shows s
-    where ${narrowed} and (s.starts_at, s.id) ${past ? '<' : '>'} ($12::timestamptz, $13::uuid)
-      and s.over_at > $7::timestamptz and s.starts_at <= $8::timestamptz
-      and s.starts_local collate "C" < $10
-      and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
-      and ${atVenue ? 's.venue_id = $6' : '$6::uuid is null'}
-      and (select ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
-          and (strpos(s.artist_key, $11) > 0 or strpos(v.name_key, $11) > 0)
-        from venues v where v.id = s.venue_id)
+  const firstRows = `order by ${order} limit (select ${SHOWS_PER_PAGE + 1})`;
+  const afterCursor = (earliest: string) =>
+    past
+      ? `(s.starts_at, s.id) < ((select $12::timestamptz), $13::uuid) and (s.starts_at, s.id) >= (${earliest}, '${FIRST_ID}')`
+      : `(s.starts_at, s.id) > ((select greatest($12::timestamptz, ${earliest})), $13::uuid)`;
+  const matching = (narrowed: string, earliest = `'-infinity'`) => /* sql */ `
+    select s.* from shows s
+    where ${narrowed} and ${afterCursor(earliest)} and s.starts_at <= (select $8::timestamptz) and ${WANTED}
       ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
     ${firstRows}`;
   // A whole city is too much to sort, so each of its cells gives one page in index order, and those are merged.
   const wholeCity = /* sql */ `
     select found.* from cells,
       (values (false, interval '12 hours'), (true, interval '${MAX_SHOW_DAYS * 24} hours')) kind(is_long, longest),
-      lateral (${matching(`s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long
-        and s.starts_at >= $7::timestamptz - kind.longest`)}) found
+      lateral (${matching(
+        `s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long`,
+        '($7::timestamptz - kind.longest)',
+      )}) found
     ${firstRows}`;
+  const narrowed = matching(atVenue ? 's.venue_id = (select $6::uuid)' : 'true');
   return prepared<{ items: string; last_start: Date | null; last_id: string | null }, Values>(
     `shows:${[atVenue, mine, connections, past].map((flag) => Number(Boolean(flag))).join('')}`,
     /* sql */ `
-    with cells(cell) as (
-      select unnest($5::integer[])
-      union all
-      select distinct grid_cell(lat, lng) from venues where city_id = $2 and grid_cell(lat, lng) <> all($5)
-    ), page as (
-      select *, row_number() over (order by ${order}) as place, count(*) over () as found
-      from (${atVenue || mine || connections ? matching('true') : wholeCity}) matches
-    )
-    select coalesce(json_agg(
-        (select ${showJson} from shows s join venues v on v.id = s.venue_id where s.id = page.id) order by place
-      ), '[]')::text as items,
-      max(starts_at) filter (where place = ${SHOWS_PER_PAGE} and found > place) as last_start,
-      max(id::text) filter (where place = ${SHOWS_PER_PAGE} and found > place) as last_id
-    from page where place <= ${SHOWS_PER_PAGE}`,
+    with cells(cell) as (${CELLS}), page as (${atVenue || mine || connections ? narrowed : wholeCity})
+    select array_to_json(array(
+        select (select ${showJson} from venues v where v.id = s.venue_id)
+        from (select * from page order by ${order} limit ${SHOWS_PER_PAGE}) s))::text as items,
+      last.starts_at as last_start, last.id::text as last_id
+    from (select) one left join (
+      select starts_at, id from page where (select count(*) from page) > ${SHOWS_PER_PAGE}
+      order by ${order} offset ${SHOWS_PER_PAGE - 1} limit 1) last on true`,
   );
 }
 

@@ -7,18 +7,21 @@ const CROWD = 300;
 export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name, 'address', v.address,
   'lat', v.lat, 'lng', v.lng, 'timeZone', v.time_zone)`;
 
-/** The viewer's connections who are going or went. `offset 0` keeps each check a single index probe. */
+/**
+ * The viewer's connections who are going or went. `is true` has them hashed once for a whole list of shows,
+ * and `offset 0` keeps each check against a crowd a single index probe.
+ */
 export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
   select coalesce(json_agg(person_json(u) order by u.name_key, u.id), '[]')
   from users u where u.id = any(case when s.going_count <= ${CROWD}
     then array(
       select a.user_id from attendance a
       where a.show_id = s.id and a.status <> 'interested'
-        and exists (select from edges e where e.member_id = $1 and e.peer_id = a.user_id offset 0)
+        and (a.user_id in (select peer_id from edges where member_id = (select $1::uuid))) is true
       order by a.user_id limit ${limit})
     else array(
       select e.peer_id from edges e
-      where e.member_id = $1 and exists (
+      where e.member_id = (select $1) and exists (
         select from attendance a where a.user_id = e.peer_id and a.show_id = s.id and a.status <> 'interested' offset 0)
       order by e.peer_id limit ${limit})
   end))`;

@@ -27,6 +27,11 @@ end $$;
 
 create function fill_edge() returns trigger language plpgsql as $$
 begin
+  -- The two edges of a pair have the same summary, so the second copies it.
+  select shared_artist_count, last_show_id, last_met_at
+  into new.shared_artist_count, new.last_show_id, new.last_met_at
+  from edges where member_id = new.peer_id and peer_id = new.member_id;
+  if found then return new; end if;
   new.shared_artist_count := cardinality(shared_artists(new.member_id, new.peer_id));
   new.last_show_id := last_show_of(new.connection_id);
   new.last_met_at := coalesce((select max(met_at) from meetings where connection_id = new.connection_id),
@@ -82,11 +87,12 @@ begin
   end if;
   perform from shows where id = changed.show_id for no key update;
   show_is_gone := not found;
+  -- The offset keeps this to one probe for each connection, however big the crowd.
   perform recount_shared_artists(array(
     select connection_id from edges e
     where member_id = changed.user_id and (show_is_gone or exists (
       select from attendance a
-      where a.user_id = e.peer_id and a.show_id in (old.show_id, new.show_id) and a.status = 'attended'))));
+      where a.user_id = e.peer_id and a.show_id in (old.show_id, new.show_id) and a.status = 'attended' offset 0))));
   return null;
 end $$;
 create trigger follow_attendance after insert or update or delete on attendance

@@ -20,7 +20,7 @@ const REASONS = {
   camera: 'Scan the code of someone you meet.',
   nfc: "Tap someone's tag to connect, or write your own.",
   location: 'Find your city, the show you are at, and the spot for a meetup.',
-  calendar: 'Add a meetup to your calendar.',
+  calendar: 'Add a meetup to your calendar, and update it when the plan changes.',
   photos: 'Choose your profile photo.',
 };
 
@@ -87,9 +87,7 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        writeOnlyAccess: true,
         calendarPermission: REASONS.calendar,
-        writeOnlyCalendarPermission: REASONS.calendar,
         remindersPermission: false,
       },
     ],

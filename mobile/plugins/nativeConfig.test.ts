@@ -98,7 +98,7 @@ test('iOS asks only for those too, each with a reason of our own', () => {
   expect(reasons.map(([key]) => key.replace('UsageDescription', '')).sort()).toEqual([
     'NFCReader',
     'NSCalendars',
-    'NSCalendarsWriteOnlyAccess',
+    'NSCalendarsFullAccess',
     'NSCamera',
     'NSLocationWhenInUse',
     'NSPhotoLibrary',

@@ -1,11 +1,10 @@
 /** The native projects are generated from this file. The server's address decides every link setting. */
 import type { ExpoConfig } from 'expo/config';
 
-const { PUBLIC_URL, APP_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, WEB_BASE_URL } = process.env;
-
-const server = new URL(PUBLIC_URL || 'http://localhost:4000');
+const server = new URL(process.env.PUBLIC_URL || 'http://localhost:4000');
 const secure = server.protocol === 'https:';
-const appId = APP_ID || 'app.musicsocial';
+const appId = process.env.APP_ID || 'app.musicsocial';
+const mapsKeys = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
 const ourLinks = ['/u/', '/t/', '/m/'].map((pathPrefix) => ({
   scheme: secure ? 'https' : 'http',
@@ -92,10 +91,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios }],
     [
       'expo-splash-screen',
       {
@@ -117,10 +113,10 @@ const config: ExpoConfig = {
     ],
   ],
   // A base URL would also move a phone build's assets, so only the web build sets one.
-  experiments: { baseUrl: WEB_BASE_URL, reactCompiler: true },
+  experiments: { baseUrl: process.env.WEB_BASE_URL, reactCompiler: true },
   extra: {
     serverUrl: server.origin,
-    googleMaps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+    googleMaps: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
   },
 };
 

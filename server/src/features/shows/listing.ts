@@ -45,6 +45,7 @@ interface Kind {
   past?: boolean;
 }
 
+const AT_VENUE = /* sql */ `and s.venue_id = (select $6::uuid)`;
 const MINE = /* sql */ `and s.id in (select show_id from attendance where user_id = $1)`;
 const CONNECTIONS = /* sql */ `and s.id in (
   select a.show_id from edges e join attendance a on a.user_id = e.peer_id
@@ -59,38 +60,48 @@ const CELLS = /* sql */ `
     from added where cell is not null)
   select unnest((select $5::integer[])) union select cell from added where cell is not null`;
 
-// One subquery, because the planner would multiply its guesses at each test and expect no rows at all.
-const WANTED = /* sql */ `(
-  select s.over_at > $7::timestamptz and s.starts_local collate "C" < $10
-    and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
-    and ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
-    and ($6::uuid is null or v.id = $6)
-    and (strpos(s.artist_key, $11) > 0 or strpos(v.name_key, $11) > 0)
-  from venues v where v.id = s.venue_id)`;
+// One test, because the planner would multiply its guesses at each part and expect no rows at all.
+// The search comes first, since it turns most rows away without a look at their venue.
+const WANTED = /* sql */ `case
+  when (select $11::text) = '' or strpos(s.artist_key, $11) > 0
+    or s.venue_id in (select id from venues where strpos(name_key, (select $11)) > 0)
+  then (
+    select s.over_at > $7::timestamptz and s.starts_local collate "C" < $10
+      and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
+      and ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
+      and ($6::uuid is null or v.id = $6)
+    from venues v where v.id = s.venue_id)
+  end`;
+
+const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 
 /** Values are wrapped in `(select …)`, so that one plan serves them all and it reads the index in order. */
 function build({ atVenue, mine, connections, past }: Kind) {
   const order = past ? 'starts_at desc, id desc' : 'starts_at, id';
   const firstRows = `order by ${order} limit (select ${SHOWS_PER_PAGE + 1})`;
-  const afterCursor = (earliest: string) =>
-    past
-      ? `(s.starts_at, s.id) < ((select $12::timestamptz), $13::uuid) and (s.starts_at, s.id) >= (${earliest}, '${FIRST_ID}')`
-      : `(s.starts_at, s.id) > ((select greatest($12::timestamptz, ${earliest})), $13::uuid)`;
-  const matching = (narrowed: string, earliest = `'-infinity'`) => /* sql */ `
-    select s.* from shows s
-    where ${narrowed} and ${afterCursor(earliest)} and s.starts_at <= (select $8::timestamptz) and ${WANTED}
-      ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
-    ${firstRows}`;
+  const inRange = (longest: string) =>
+    /* sql */ `s.starts_at <= (select $8::timestamptz) and ${
+      past
+        ? `(s.starts_at, s.id) < ((select $12::timestamptz), $13::uuid)
+        and (s.starts_at, s.id) > ($7::timestamptz - ${longest}, '${FIRST_ID}')`
+        : `(s.starts_at, s.id) > ((select greatest($12::timestamptz, $7::timestamptz - ${longest})), $13::uuid)`
+    }`;
   // A whole city is too much to sort, so each of its cells gives one page in index order, and those are merged.
   const wholeCity = /* sql */ `
-    select found.* from cells,
-      (values (false, interval '12 hours'), (true, interval '${MAX_SHOW_DAYS * 24} hours')) kind(is_long, longest),
-      lateral (${matching(
-        `s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long`,
-        '($7::timestamptz - kind.longest)',
-      )}) found
+    select found.* from cells, (values (false, interval '12 hours'), (true, ${LONGEST_SHOW})) kind(is_long, longest),
+      lateral (
+        select * from shows s
+        where s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long
+          and ${inRange('kind.longest')} and ${WANTED}
+        ${firstRows}) found
     ${firstRows}`;
-  const narrowed = matching(atVenue ? 's.venue_id = (select $6::uuid)' : 'true');
+  // `offset 0` sorts first, so that the costly test stops once the page is full.
+  const narrowed = /* sql */ `
+    select * from (
+      select * from shows s where ${inRange(LONGEST_SHOW)}
+        ${atVenue ? AT_VENUE : ''} ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
+      order by ${order} offset 0) s
+    where ${WANTED} ${firstRows}`;
   return prepared<{ items: string; last_start: Date | null; last_id: string | null }, Values>(
     `shows:${[atVenue, mine, connections, past].map((flag) => Number(Boolean(flag))).join('')}`,
     /* sql */ `

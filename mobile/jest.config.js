@@ -25,13 +25,17 @@ const project = (platform) => ({
   transform: {
     '\\.[cm]?[jt]sx?$': [
       'babel-jest',
-      { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        configFile: `${__dirname}/babel.config.js`,
+        plugins: [require.resolve('./test/support/inlineImports')],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
   resolver: '<rootDir>/test/support/resolver.js',
   testEnvironment: '<rootDir>/test/support/environment.js',
-  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts', '<rootDir>/test/support/liveStream.ts'],
   cacheDirectory: '<rootDir>/../.cache/jest',
 });
 

@@ -8,7 +8,6 @@ import { Linking } from 'react-native';
 import { connect, ok } from '../../server/test/support/client';
 import { itemsOf } from '../../server/test/support/connecting';
 import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
-import './support/liveStream';
 
 const openSheets = () => screen.queryAllByText('Save this connection').length;
 

@@ -5,16 +5,6 @@ import { connect, ok } from '../../server/test/support/client';
 import { planMeetup } from '../../server/test/support/meetups';
 import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
 
-// A phone reports a reply as it arrives, which the live stream depends on. xhr2 waits for its end.
-const { prototype: request } = globalThis.nodeNetworking.XMLHttpRequest;
-const receive = request._onHttpResponseData;
-request._onHttpResponseData = function report(response, data) {
-  receive.call(this, response, data);
-  if (this._response !== response || !response.headers['content-type']?.includes('event-stream')) return;
-  this.responseText = Buffer.concat(this._responseParts).toString();
-  this.onreadystatechange?.();
-};
-
 const { tray } = notifee;
 const shown = (id) => waitFor(() => expect(tray.shown.get(id)).toBeDefined()).then(() => tray.shown.get(id));
 

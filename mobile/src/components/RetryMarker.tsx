@@ -2,7 +2,7 @@ import { useAppDispatch } from '../store/hooks';
 import { type Queued, writeDiscarded, writeRetried } from '../store/outbox/slice';
 import { Button, Icon, Inline, Text } from './ui';
 
-/** Says that a message or post has not got through, and offers Retry and Delete. */
+/** Says that a queued write has not got through, and offers Retry and Delete. */
 export function RetryMarker({ item, name }: { item: Queued; name: string }) {
   const dispatch = useAppDispatch();
   if (!item.delayed && !item.refusal) return null;

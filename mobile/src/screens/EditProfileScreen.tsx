@@ -1,5 +1,5 @@
 import { ProfileFields, useProfileForm } from '../components/profile/ProfileFields';
-import { LeaveGuard } from '../components/shows/LeaveGuard';
+import { LeaveGuard } from '../components/LeaveGuard';
 import { Button, ErrorText, Screen, showRefusal } from '../components/ui';
 import { toast } from '../services/toasts';
 import { accountApi } from '../store/features/account';

@@ -19,7 +19,7 @@ import { DuplicateSheet } from '../components/shows/DuplicateSheet';
 import { SameNight } from '../components/shows/SameNight';
 import { VenueField } from '../components/shows/VenueField';
 import { Button, ErrorText, FormField, Loaded, Screen, showRefusal } from '../components/ui';
-import { LeaveGuard } from '../components/shows/LeaveGuard';
+import { LeaveGuard } from '../components/LeaveGuard';
 import { useNow } from '../hooks/useNow';
 import { buzz } from '../services/adapters/haptics';
 import { toast } from '../services/toasts';

@@ -1,4 +1,4 @@
-/** Import this to receive stream events. A phone hands over a reply as it arrives; xhr2 waits for its end. */
+/** The live stream needs a reply handed over as it arrives, as on a phone; xhr2 waits for its end. */
 const { prototype } = globalThis.nodeNetworking.XMLHttpRequest;
 const receive = prototype._onHttpResponseData;
 

@@ -17,7 +17,7 @@ import { dotted } from '../../utils/words';
 import { SpotMap } from '../map/SpotMap';
 import { SpotPicker } from '../map/SpotPicker';
 import type { Spot } from '../map/types';
-import { LeaveGuard } from '../shows/LeaveGuard';
+import { LeaveGuard } from '../LeaveGuard';
 import { Button, Column, ErrorText, FormField, Screen, Section, showRefusal } from '../ui';
 import { GuestChooser } from './GuestChooser';
 import { TimeFields } from './TimeFields';

@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AskSheet } from '../ui';
+import { AskSheet } from './ui';
 
 /** Asks before a form with unsaved text is left. Once `exit` is set, it stands aside and calls it. */
 export function LeaveGuard({ unsaved, exit }: { unsaved: boolean; exit?: () => void }) {

@@ -1,0 +1,110 @@
+import notifee from '@notifee/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { phone } from 'expo-calendar';
+import Constants from 'expo-constants';
+import { files } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { addVenue, connect, ok } from '../../server/test/support/client';
+import { launch, server, tap, type } from './support/app';
+
+jest.mock('expo-location', () => {
+  const deny = async () => ({ granted: false });
+  return { requestForegroundPermissionsAsync: deny, getForegroundPermissionsAsync: deny };
+});
+
+const DAY = new Date(Date.now() + 3 * 86_400_000).toISOString().slice(0, 10);
+const PLAN = {
+  title: 'Warm-up',
+  lat: 40.7222,
+  lng: -73.9575,
+  placeLabel: 'Sound desk',
+  startsAt: `${DAY}T20:00`,
+  endsAt: `${DAY}T21:00`,
+};
+
+async function openMeetup(as) {
+  const [host, guest] = await Promise.all([server.signUp('Ana'), server.signUp('Ben')]);
+  await connect(host, guest);
+  const meetup = await ok(host.post('/meetups', { ...PLAN, inviteeIds: [guest.id] }));
+  await launch({ host, guest }[as]);
+  await tap(/^Shows/);
+  await tap(/^Warm-up/);
+  return { host, meetup };
+}
+
+beforeEach(() => {
+  phone.granted = true;
+  phone.events.clear();
+  Constants.expoConfig.extra.googleMaps = undefined;
+});
+
+test('acceptance 10: Add to Calendar makes one event, or a file when access is denied', async () => {
+  const { meetup } = await openMeetup('guest');
+  phone.granted = false;
+  await tap('Add to Calendar');
+  await screen.findByText(/^Calendar access is off, so/);
+  expect(files.get(shareAsync.mock.lastCall[0])).toContain('SUMMARY:Warm-up');
+  expect(phone.events.size).toBe(0);
+
+  phone.granted = true;
+  await tap('Add to Calendar');
+  await screen.findByText('Added to your calendar.');
+  await tap('Add to Calendar');
+  await screen.findByText(/already in your calendar/);
+  expect([...phone.events.values()]).toMatchObject([
+    {
+      calendarId: 'own',
+      title: 'Warm-up',
+      location: 'Sound desk',
+      timeZone: 'America/New_York',
+      startDate: new Date(meetup.startsAt),
+      notes: expect.stringContaining(meetup.shareUrl),
+    },
+  ]);
+});
+
+test('the reminder is 30 minutes before, and follows answers, edits and cancelling', async () => {
+  const { host, meetup } = await openMeetup('guest');
+  const minutesBefore = () =>
+    [...notifee.tray.scheduled.values()]
+      .filter(({ data }) => data.id === meetup.id)
+      .map(({ trigger }) => (Date.parse(meetup.startsAt) - trigger.timestamp) / 60_000);
+  await waitFor(() => expect(minutesBefore()).toEqual([30]));
+  await tap("Can't Go");
+  await waitFor(() => expect(minutesBefore()).toEqual([]));
+  await tap("I'm Going");
+  await ok(host.put(`/meetups/${meetup.id}`, { ...PLAN, startsAt: `${DAY}T19:00` }));
+  await waitFor(() => expect(minutesBefore()).toEqual([90]));
+  await ok(host.post(`/meetups/${meetup.id}/cancel`));
+  await waitFor(() => expect(minutesBefore()).toEqual([]));
+});
+
+test('the picker works with no map key and no location, and by tapping when there is a key', async () => {
+  const { host, meetup } = await openMeetup('host');
+  const saved = () => ok(host.get(`/meetups/${meetup.id}`));
+  const venue = await addVenue(host, { lat: 52.4, lng: 13.3 });
+  await tap('Edit Meetup');
+  await tap('Move the Pin');
+  await tap('Use My Location');
+  await screen.findByText(/^Location is off for this app\. Search/);
+  await type('Search venues', venue.name);
+  await tap(new RegExp(`^${venue.name}`));
+  await tap('Move 10 metres east');
+  await screen.findByText(`10 m east of ${venue.name}`);
+  expect(screen.queryByTestId('google-map', { includeHiddenElements: true })).toBeNull();
+  await tap('Use This Spot');
+  await tap('Save Changes');
+  await waitFor(async () => expect(await saved()).toMatchObject({ lat: 52.4, timeZone: 'Europe/Berlin' }));
+  await waitFor(() => expect(screen.queryByLabelText('Save Changes')).toBeNull());
+
+  Constants.expoConfig.extra.googleMaps = { ios: true, android: true };
+  await tap('Edit Meetup');
+  await tap('Move the Pin');
+  await tap('Satellite');
+  const map = await waitFor(() => screen.UNSAFE_getByProps({ testID: 'google-map', mapType: 'hybrid' }));
+  expect(map.props.provider).toBe('google');
+  fireEvent.press(map, { nativeEvent: { coordinate: { latitude: 52.41, longitude: 13.31 } } });
+  await tap('Use This Spot');
+  await tap('Save Changes');
+  await waitFor(async () => expect(await saved()).toMatchObject({ lat: 52.41, lng: 13.31 }));
+});

@@ -72,6 +72,12 @@ test('acceptance 5: a scan at a show connects both people, and the note stays pr
     await expect(button(page, 'Correct the show: Floating Points')).toBeVisible();
     await expect(text(page, 'Lent me earplugs')).toHaveCount(page === a ? 1 : 0);
   }
+
+  // A detail screen covers the notices, so it has to tell of a new one itself.
+  await Promise.all([
+    expect(text(b, 'Cal connected with you.').first()).toBeVisible(),
+    server.signUp('Cal').then((cal) => connect(cal, ben)),
+  ]);
 });
 
 test('acceptance 6: your own code connects nobody, and it reads from a poor picture', async ({

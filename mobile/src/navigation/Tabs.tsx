@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { type FunctionComponent, use } from 'react';
-import { NoticeStrip } from '../components/connect/Notices';
+import { NoticeStrip, NoticeToasts } from '../components/connect/Notices';
 import { Avatar, Press, ScreenFrame } from '../components/ui';
 import { accountApi } from '../store/features/account';
 import { useMe } from '../store/hooks';
@@ -21,6 +22,7 @@ const SCREENS = (Object.keys(TAB_ICONS) as TabName[]).flatMap((name) =>
 export function Tabs({ navigation }: RouteProps<'Tabs'>) {
   const me = useMe();
   const { reducedMotion } = useTheme();
+  const focused = useIsFocused();
   accountApi.useMeQuery();
   accountApi.useServerInfoQuery();
   const headerAction = (
@@ -46,6 +48,7 @@ export function Tabs({ navigation }: RouteProps<'Tabs'>) {
           <Tab.Screen key={screen.name} {...screen} />
         ))}
       </Tab.Navigator>
+      <NoticeToasts covered={!focused} />
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 /** Your code, the way to scan theirs, and whatever is unfinished between the two. */
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { MissedScans } from '../components/connect/MissedScans';
 import { MyCode } from '../components/connect/MyCode';
 import { Notices } from '../components/connect/Notices';
@@ -11,10 +11,11 @@ import { Button, Inline, Loaded, Screen, Skeleton, Text } from '../components/ui
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useInForeground } from '../hooks/useInForeground';
 import { useMyCode } from '../hooks/useMyCode';
+import { useNotices } from '../hooks/useNotices';
 import { useTagListener } from '../hooks/useTagListener';
 import { openCameraSettings } from '../services/adapters/cameraSettings';
 import { shareLink } from '../services/adapters/sharing';
-import { connectApi } from '../store/features/connect';
+import { connectApi, scanWrite } from '../store/features/connect';
 import { useAppSelector } from '../store/hooks';
 
 interface ConnectScreenProps {
@@ -33,6 +34,14 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
   const showing = useInForeground() && focused && !confirming && !pasting;
   useTagListener(focused);
 
+  // Notices and queued scans appear at the top, which a small screen may have scrolled away.
+  const body = useRef<ScrollView>(null);
+  const noticeId = useNotices()[0]?.id;
+  const scanId = useAppSelector(scanWrite.selectQueued).at(-1)?.id;
+  useEffect(() => {
+    if (noticeId || scanId) body.current?.scrollTo({ y: 0, animated: false });
+  }, [noticeId, scanId]);
+
   const footer = (
     <>
       {camera === 'denied' && (
@@ -48,7 +57,7 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
   );
 
   return (
-    <Screen title="Connect" footer={footer}>
+    <Screen title="Connect" footer={footer} scrollRef={body}>
       <Notices onOpenConnection={onOpenConnection} />
       <ScanQueue />
       <Loaded query={{ ...keyQuery, currentData: code }} skeleton={<Skeleton count={1} height={356} />}>

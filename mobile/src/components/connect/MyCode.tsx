@@ -23,7 +23,7 @@ export function MyCode({ link, showing }: { link: string; showing: boolean }) {
       <View accessible role="img" aria-label="Your QR code" style={styles.code}>
         <QRCode value={link} size={size} quietZone={size * QUIET_ZONE} />
       </View>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.caption}>
         <Text variant="subheading" centred>
           {me.displayName}
         </Text>
@@ -37,5 +37,6 @@ export function MyCode({ link, showing }: { link: string; showing: boolean }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: space.md },
+  caption: { alignSelf: 'stretch' },
   code: { borderRadius: radius.md, overflow: 'hidden' },
 });

@@ -1,8 +1,9 @@
 /** Tells you who has just scanned you. It is no sheet, so your code stays in view for the rest of a group. */
-import type { Connection } from '@music-social/core';
-import { useEffect, useState } from 'react';
+import { type Connection, HOUR } from '@music-social/core';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useNotices } from '../../hooks/useNotices';
+import { toast } from '../../services/toasts';
 import { seeNotice } from '../../store/features/notices';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { space, useTheme } from '../../theme';
@@ -12,12 +13,20 @@ import { AvatarStack, Button, Card, Column, Entrance, Icon, IconButton, Inline, 
 import { Meeting } from './Meeting';
 
 const NAMED_ARTISTS = 3;
+const ONE_NIGHT = 12 * HOUR;
 
 function sharedTaste(artists: string[]): string | undefined {
   if (!artists.length) return undefined;
   const names = artists.slice(0, NAMED_ARTISTS);
   const last = artists.length > names.length ? `${artists.length - names.length} more` : names.pop();
   return `You share ${names.length ? `${names.join(', ')} and ` : ''}${last}`;
+}
+
+/** Two people who scan each other make two meetings, but have met only once. */
+function headlineOf({ person: { displayName }, meetings }: Connection): string {
+  const times = meetings.map(({ metAt }) => Date.parse(metAt));
+  const metBefore = Math.max(...times) - Math.min(...times) > ONE_NIGHT;
+  return metBefore ? `You met ${displayName} again` : `${displayName} connected with you`;
 }
 
 interface NoticeProps {
@@ -32,7 +41,7 @@ function Notice({ connection, others, onOpen, onPart }: NoticeProps) {
   const me = useMe();
   const { id, person, sharedArtists, shows, meetings } = connection;
   const name = person.displayName;
-  const headline = meetings.length > 1 ? `You met ${name} again` : `${name} connected with you`;
+  const headline = headlineOf(connection);
   const show = shows.find((known) => known.id === meetings[0]?.showId);
   const taste = sharedTaste(sharedArtists);
   const context = dotted(show && `At ${show.artist}`, others > 0 && `${others} more after this`);
@@ -138,6 +147,20 @@ export function NoticeStrip({ onOpen }: { onOpen(): void }) {
       </Inline>
     </Press>
   );
+}
+
+/** While another screen covers the tabs, and their notices with them, a toast tells of each new one. */
+export function NoticeToasts({ covered }: { covered: boolean }) {
+  const notices = useNotices();
+  const told = useRef(new Set<string | undefined>());
+  useEffect(() => {
+    for (const notice of notices) {
+      const meetingId = notice.meetings[0]?.id;
+      if (covered && !told.current.has(meetingId)) toast(`${headlineOf(notice)}.`);
+      told.current.add(meetingId);
+    }
+  }, [notices, covered]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -67,7 +67,9 @@ export function EntryCard({ entry: { show, people }, onOpenShow, onOpenPerson, o
                   style={[styles.person, { backgroundColor: colours.field }]}
                 >
                   <Avatar person={person} size={28} />
-                  <Text variant="smallLabel">{person.displayName}</Text>
+                  <Text variant="smallLabel" style={styles.name}>
+                    {person.displayName}
+                  </Text>
                 </Press>
               ))}
               {shown.length < people.length && (
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
   show: { flex: 1 },
   people: { paddingRight: 12 },
   faces: { gap: 6 },
+  name: { minWidth: 0 },
   person: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 /** The frame of every screen: safe areas, a header, room for the keyboard, and a body that scrolls. */
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
@@ -23,6 +23,7 @@ interface ScreenProps {
   busy?: boolean;
   /** False when the body is a list or a map, which brings its own scrolling and gutters. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Stays in view under the body, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -36,6 +37,7 @@ export function Screen({
   actions,
   busy,
   scroll = true,
+  scrollRef,
   footer,
   children,
 }: ScreenProps) {
@@ -73,7 +75,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
         ) : (

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   },
   handle: { alignSelf: 'center', width: 36, height: 4, marginTop: space.sm, borderRadius: 2 },
   header: { paddingLeft: space.gutter, paddingRight: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

@@ -10,6 +10,7 @@ import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
 import { navigationTheme } from '../theme/libraries';
+import './coveredLayout';
 import { Guarded } from './Guarded';
 import type { StackParams, TabProps } from './params';
 import { FEATURE_ROUTES } from './routes';

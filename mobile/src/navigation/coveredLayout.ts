@@ -1,0 +1,2 @@
+// A phone's stack keeps covered screens laid out. Only the browser needs help.
+export {};

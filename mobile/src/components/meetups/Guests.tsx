@@ -49,18 +49,14 @@ export function Guests({
         <Row
           title={nameOf(creator)}
           leading={<Avatar person={creator} size={36} />}
-          trailing={
-            <View>
-              <Badge title="Host" />
-            </View>
-          }
+          beneath={<Badge title="Host" />}
         />
         {invites.map(({ person, rsvp }) => (
           <Row
             key={person.id}
             title={nameOf(person)}
             leading={<Avatar person={person} size={36} />}
-            trailing={
+            beneath={
               <View aria-live="polite">
                 <Badge {...ANSWERS[rsvp]} />
               </View>

@@ -13,7 +13,6 @@ import { around, spotsApi } from '../../store/features/spots';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { coordinatesLabel } from '../../utils/bearings';
 import { zoneLabel } from '../../utils/placeTime';
-import { dotted } from '../../utils/words';
 import { SpotMap } from '../map/SpotMap';
 import { SpotPicker } from '../map/SpotPicker';
 import type { Spot } from '../map/types';
@@ -98,12 +97,7 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
     </>
   );
   return (
-    <Screen
-      title={title}
-      subtitle={show && dotted(show.artist, show.venueName)}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Screen title={title} subtitle={show?.artist} onClose={onClose} footer={footer}>
       <FormField control={control} name="title" label="Title" placeholder="Drinks before the show" />
       <Section title="Where">
         {spot && <SpotMap height={140} pins={[{ ...spot, id: 'spot', label: '' }]} />}

@@ -10,6 +10,8 @@ interface RowProps {
   /** Up to two quieter lines. */
   details?: (string | false | null | undefined)[];
   leading?: ReactNode;
+  /** Under the words, where a wide badge leaves them their room. */
+  beneath?: ReactNode;
   /** Shown inside the row: a badge or a chevron. */
   trailing?: ReactNode;
   /** A control of its own, beside the row. */
@@ -58,6 +60,7 @@ export function Row({
   title,
   details = [],
   leading,
+  beneath,
   trailing,
   action,
   colour,
@@ -80,6 +83,7 @@ export function Row({
             {line}
           </Text>
         ))}
+        {beneath}
       </View>
       {trailing}
       {checked !== undefined && <Mark role={role} checked={checked} />}

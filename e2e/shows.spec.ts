@@ -269,6 +269,14 @@ test('a missing venue is added by name and pin, and a long list loads a page at 
   }).toPass();
   await expect(card(page, 'Set 10')).toHaveCount(0);
 
+  // The list changes while it is covered, and still keeps its place.
+  await card(page, 'Set 48').click();
+  await plan(page, 'Interested').press('Space');
+  await expect.poll(async () => (await ok(ada.get('/me/plans'))).items).toHaveLength(1);
+  await button(page, 'Back').click();
+  await expect(card(page, 'Set 48')).toBeInViewport();
+  await expect(card(page, 'Set 10')).toHaveCount(0);
+
   await button(page, 'Add show').click();
   await field(page, 'Artist').fill('Low');
   await field(page, 'Venue').fill('Garage');
@@ -278,7 +286,12 @@ test('a missing venue is added by name and pin, and a long list loads a page at 
   await button(page, 'Pin It on the Map').click();
   await button(page, 'Use This Spot').click();
   await expect(button(page, 'Venue: Garage · Hinterhof 3')).toBeVisible();
-  await setTime(page, 'Start', 12, '8.30pm');
+  await button(page, /^Start date/).press('Enter');
+  await field(page, /^Type a date/).fill('2027-02-30');
+  await expect(text(page, 'Enter a date like 2027-10-31.')).toBeVisible();
+  await field(page, /^Type a date/).fill('2027-03-12');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await field(page, 'Start time').fill('8.30pm');
   await button(page, 'Add Show').click();
   await plan(page, 'Going').waitFor();
   expect((await ok(ada.get('/shows?q=garage'))).items).toMatchObject([

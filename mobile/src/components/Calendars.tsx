@@ -1,12 +1,12 @@
 /** The one place that uses react-native-paper-dates. Its scrolling calendar is the one whose targets fit a thumb. */
-import { addYears } from 'date-fns';
+import { addYears, isMatch } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 import { space } from '../theme';
 import { calendarDay, dateOfDay } from '../utils/placeTime';
-import { Button, Inline, Text } from './ui';
+import { Button, Field, Inline, Text } from './ui';
 
 const SHARED = { locale: 'en-GB', startWeekOnMonday: true, startYear: 1940, endYear: 2099 };
 
@@ -22,6 +22,30 @@ function Frame({ children }: { children: ReactNode }) {
     <View style={styles.frame}>
       <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </View>
+  );
+}
+
+/** The way in by keyboard: the calendar replaces its months as focus scrolls them, so Tab never reaches a day. */
+function TypedDate({ onChoose }: { onChoose(date: string): void }) {
+  const [text, setText] = useState('');
+  const [wrong, setWrong] = useState(false);
+  function change(typed: string) {
+    setText(typed);
+    const real = /^(19|20)\d\d-\d\d-\d\d$/.test(typed) && isMatch(typed, 'yyyy-MM-dd');
+    setWrong(!real && typed.length >= 10);
+    if (real) onChoose(typed);
+  }
+  return (
+    <Field
+      label="Type a date, or choose one below"
+      placeholder="yyyy-mm-dd"
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      value={text}
+      error={wrong ? 'Enter a date like 2027-10-31.' : undefined}
+      onChangeText={change}
+      onSubmitEditing={() => setWrong(true)}
+    />
   );
 }
 
@@ -44,6 +68,9 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
   };
   return (
     <View>
+      <View style={styles.typed}>
+        <TypedDate onChoose={onChoose} />
+      </View>
       <Frame>
         <Calendar
           {...SHARED}
@@ -89,5 +116,6 @@ export function RangeCalendar({ from, to, onChange }: DateRange & { onChange(ran
 const styles = StyleSheet.create({
   // Seven days need the sheet's whole width.
   frame: { height: 400, marginHorizontal: -space.gutter, overflow: 'hidden' },
+  typed: { marginBottom: space.sm },
   years: { justifyContent: 'space-between' },
 });

@@ -6,6 +6,7 @@ import { TOUCH_TARGET, useTheme } from '../../theme';
 
 const Springy = Animated.createAnimatedComponent(Pressable);
 const SPRING = { stiffness: 400, damping: 30, mass: 1 };
+const CHOICES = ['checkbox', 'radio', 'switch', 'tab'];
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. */
@@ -25,14 +26,26 @@ export function Press({ label, onPress, haptic = 'tap', role = 'button', style, 
     transform: [{ scale: reducedMotion ? 1 : 1 - depth.get() * 0.03 }],
   }));
   const sinkTo = (to: number) => depth.set(reducedMotion ? to : withSpring(to, SPRING));
+
+  function press() {
+    buzz(haptic);
+    onPress();
+  }
+
+  // In a browser, Pressable answers the space bar only on buttons.
+  const spaceBar: object = {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ' || !CHOICES.includes(role) || props.disabled) return;
+      event.preventDefault();
+      if (!event.repeat) press();
+    },
+  };
   return (
     <Springy
       role={role}
       aria-label={label}
-      onPress={() => {
-        buzz(haptic);
-        onPress();
-      }}
+      onPress={press}
+      {...spaceBar}
       onPressIn={() => sinkTo(1)}
       onPressOut={() => sinkTo(0)}
       style={[styles.target, style, pressed]}

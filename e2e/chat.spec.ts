@@ -1,3 +1,4 @@
+import { removeContent } from '../server/src/features/moderation/review';
 import { connect, ok } from '../server/test/support/client';
 import { checkScreen } from './support/checkScreen';
 import { button, expect, field, openTab, test, text } from './support/test';
@@ -51,6 +52,10 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   server.app.server.closeAllConnections();
   await expect(() => benSays('Missed this one')).toPass();
   await ok(ben.put(`/connections/${id}/read`, { seq: 56 }));
+  const [rude] = (await ok(ana.get(`${path}?after=54`))).items.slice(-1);
+  const report = await ok(ana.post('/reports', { subject: 'message', subjectId: rude.id, reason: 'spam' }));
+  await removeContent(server.services, report.id);
+  await expect(bubble('Song 55')).toHaveCount(1);
   await expect(bubble('Missed this one')).toHaveCount(0);
   await server.misbehave({ route: 'POST /connections/:id/messages', token: ana.token, drop: 'reply' });
   const caughtUp = page.waitForRequest(/messages\?after=/);
@@ -59,6 +64,8 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   await expect(bubble('By the bar')).toContainText('Sent');
   await expect(bubble('Missed this one')).toHaveCount(1);
   await expect(bubble('مرحبا')).toContainText('Read');
+  await expect(bubble('Song 55')).toHaveCount(0);
+  await expect(bubble('Song 54')).toHaveCount(1);
   const { items } = await ok(ben.get(`${path}?after=57`));
   expect(items.map(({ body }) => body)).toEqual(['By the bar', 'Missed this one']);
 

@@ -76,6 +76,7 @@ test('the operator removes each kind of content', async () => {
   }
   expect((await stream.next('messageDeleted')).id).toBe(subjects.message.id);
   for (const list of ['/pulse', thread, '/chats']) expect((await ok(ana.get(list))).items).toEqual([]);
+  expect((await ok(ana.get(`${thread}?after=9`))).removed).toEqual([subjects.message.seq]);
   expect((await ok(ana.get('/connections'))).items[0].lastShow).toBeNull();
   expect((await ana.get(`/shows/${show.id}`)).status).toBe(404);
   expect(await ok(troll.get('/me'))).toMatchObject({ displayName: troll.handle, bio: '' });

@@ -1,7 +1,7 @@
 /** Chat between two connected members. */
 import { z } from 'zod';
 import { Person } from '../accounts';
-import { id, newestFirstQuery } from '../http';
+import { id, newestFirstQuery, pageOf } from '../http';
 import { paragraph } from '../text';
 import { timestamp } from '../time';
 
@@ -39,6 +39,14 @@ export const Message = z.object({
   readAt: timestamp.nullable(),
 });
 export type Message = z.infer<typeof Message>;
+
+export const MessagePage = pageOf(Message).extend({
+  removed: z
+    .array(z.number())
+    .optional()
+    .describe('The seq of each message that the operator removed from this chat, if any'),
+});
+export type MessagePage = z.infer<typeof MessagePage>;
 
 export const ReadInput = z.object({ seq: messageSeq.describe('The newest message that you have seen') });
 export type ReadInput = z.infer<typeof ReadInput>;

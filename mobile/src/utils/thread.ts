@@ -8,6 +8,8 @@ export interface Thread {
   fetchedSeq: number;
   /** The cursor for earlier messages. */
   older: string | null;
+  /** The places of messages that the operator removed, as of the last fetch. */
+  removed?: number[];
 }
 
 export const emptyThread = (): Thread => ({ messages: [], fetchedSeq: 0, older: null });
@@ -21,6 +23,15 @@ export function addMessages(thread: Thread, arrivals: Message[]): void {
     else held.set(arrival.id, arrival);
   }
   if (held.size > thread.messages.length) thread.messages = [...held.values()].sort((a, b) => a.seq - b.seq);
+}
+
+/** Folds in a fetch, which also tells of removals that the stream missed. */
+export function mergeFetch(thread: Thread, { messages, fetchedSeq, older, removed }: Thread): void {
+  if (!thread.fetchedSeq) thread.older = older;
+  thread.fetchedSeq = Math.max(thread.fetchedSeq, fetchedSeq);
+  addMessages(thread, messages);
+  thread.removed = removed;
+  if (removed) thread.messages = thread.messages.filter(({ seq }) => !removed.includes(seq));
 }
 
 /** Where catching up starts: after the last fetch, or before our oldest message that may since have been read. */

@@ -1,7 +1,7 @@
 /** Chats: the list with its unread counts, each thread, and messages on their way. */
-import type { Chat, Message, Page, Person } from '@music-social/core';
+import type { Chat, Message, MessagePage, Page, Person } from '@music-social/core';
 import type { Outcome } from '../../services/http';
-import { addMessages, catchUpPoint, emptyThread, type Thread } from '../../utils/thread';
+import { addMessages, catchUpPoint, emptyThread, mergeFetch, type Thread } from '../../utils/thread';
 import { api } from '../api';
 import { forget } from '../offlineCache';
 import { defineWrite } from '../outbox/writes';
@@ -27,10 +27,11 @@ const summarise = ({ lastMessage, ...chat }: Chat): [string, ChatSummary] => [
   { ...chat, lastSeq: lastMessage.seq, lastSentAt: lastMessage.sentAt },
 ];
 
-const fetched = (newestFirst: Message[], older: string | null): Thread => ({
+const fetched = (newestFirst: Message[], older: string | null, removed?: number[]): Thread => ({
   messages: [...newestFirst].reverse(),
   fetchedSeq: newestFirst[0]?.seq ?? 0,
   older,
+  removed,
 });
 
 export const chatApi = api.injectEndpoints({
@@ -50,18 +51,23 @@ export const chatApi = api.injectEndpoints({
         const held = heldThread(state, connectionId);
         const url = messagesUrl(connectionId);
         if (!held?.fetchedSeq) {
-          const { data, error } = (await fetchPage(url)) as Outcome<Page<Message>>;
-          return error ? { error } : { data: fetched(data.items, data.next) };
+          const { data, error } = (await fetchPage(url)) as Outcome<MessagePage>;
+          return error ? { error } : { data: fetched(data.items, data.next, data.removed) };
         }
         const after = catchUpPoint(held, state.session.accountId);
-        const missed = await wholeList<Message>(fetchPage, (before) => ({ url, params: { after, before } }));
-        return missed.error ? missed : { data: fetched(missed.data, held.older) };
+        let removed: number[] | undefined;
+        const fetchMissed = async (request: Parameters<typeof fetchPage>[0]) => {
+          const page = (await fetchPage(request)) as Outcome<MessagePage>;
+          removed = page.data?.removed;
+          return page;
+        };
+        const missed = await wholeList<Message>(fetchMissed, (before) => ({
+          url,
+          params: { after, before },
+        }));
+        return missed.error ? missed : { data: fetched(missed.data, held.older, removed) };
       },
-      merge(thread, { messages, fetchedSeq, older }) {
-        if (!thread.fetchedSeq) thread.older = older;
-        thread.fetchedSeq = Math.max(thread.fetchedSeq, fetchedSeq);
-        addMessages(thread, messages);
-      },
+      merge: mergeFetch,
       providesTags: (_thread, _error, connectionId) => [threadTag(connectionId)],
     }),
     earlierMessages: build.mutation<Page<Message>, { connectionId: string; before: string }>({

@@ -3,7 +3,8 @@ export const chat = /* sql */ `
 create table chats (
   connection_id uuid primary key references connections on delete cascade,
   last_seq integer not null,
-  last_sent_at timestamptz(3) not null
+  last_sent_at timestamptz(3) not null,
+  removed_seqs integer[] not null default '{}'
 );
 
 create table messages (

@@ -2,6 +2,7 @@ import {
   type Chat,
   DELETED_USER,
   type Message,
+  type MessagePage,
   MESSAGES_PER_PAGE,
   type Page,
   type Person,
@@ -67,6 +68,16 @@ export async function deleteChat(trx: Db, connectionId: string): Promise<void> {
   await trx.deleteFrom('messages').where('connection_id', '=', connectionId).execute();
 }
 
+/** The chat remembers the message's place, so that a phone that misses the event drops its copy later. */
+export async function removeMessage(db: Db, id: string) {
+  const { rows } = await sql<{ id: string; connectionId: string }>`
+    with gone as (delete from messages where id = ${id} returning id, connection_id, seq)
+    update chats set removed_seqs = removed_seqs || gone.seq
+    from gone where chats.connection_id = gone.connection_id
+    returning gone.id, gone.connection_id as "connectionId"`.execute(db);
+  return rows[0];
+}
+
 export async function findMessage(db: Db, id: string): Promise<Message | undefined> {
   const row = await messages(db).where('messages.id', '=', id).executeTakeFirst();
   return row && toMessage(row);
@@ -76,7 +87,7 @@ export async function listMessages(
   db: Db,
   connectionId: string,
   { after = 0, before }: { after?: number; before?: number },
-): Promise<Page<Message>> {
+): Promise<MessagePage> {
   const rows = await messages(db)
     .where('connection_id', '=', connectionId)
     .where('seq', '>', after)
@@ -84,7 +95,15 @@ export async function listMessages(
     .orderBy('seq', 'desc')
     .limit(MESSAGES_PER_PAGE + 1)
     .execute();
-  return toPage(rows, MESSAGES_PER_PAGE, ({ seq }) => [seq], toMessage);
+  const chat = await db
+    .selectFrom('chats')
+    .select('removed_seqs')
+    .where('connection_id', '=', connectionId)
+    .executeTakeFirst();
+  return {
+    ...toPage(rows, MESSAGES_PER_PAGE, ({ seq }) => [seq], toMessage),
+    removed: chat?.removed_seqs.length ? chat.removed_seqs : undefined,
+  };
 }
 
 export async function listChats(db: Db, userId: string, cursor?: [string, string]): Promise<Page<Chat>> {

@@ -3,6 +3,7 @@ import {
   idParams,
   Message,
   MessageInput,
+  MessagePage,
   messageSeq,
   MessagesQuery,
   MINUTE,
@@ -68,7 +69,7 @@ export const chatRoutes: Routes = (app, { db, clock, events }) => {
         summary: 'A chat, newest first',
         params: idParams,
         querystring: MessagesQuery,
-        response: { 200: pageOf(Message) },
+        response: { 200: MessagePage },
       },
     },
     async ({ session, params, query }) => {

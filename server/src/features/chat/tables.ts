@@ -1,5 +1,7 @@
+import type { Generated } from 'kysely';
+
 export interface ChatTables {
-  chats: { connection_id: string; last_seq: number; last_sent_at: Date };
+  chats: { connection_id: string; last_seq: number; last_sent_at: Date; removed_seqs: Generated<number[]> };
   messages: {
     id: string;
     connection_id: string;

@@ -1,6 +1,7 @@
 /** What "remove the content" means for each kind of report. Content that is already gone is no error. */
 import { foldName, type ReportSubject } from '@music-social/core';
 import type { Services } from '../../services';
+import { removeMessage } from '../chat/queries';
 import { deletePost } from '../pulse/queries';
 
 type Remove = (services: Services, id: string) => Promise<void>;
@@ -34,11 +35,7 @@ const post: Remove = async (services, id) => {
 };
 
 const message: Remove = async ({ db, events }, id) => {
-  const deleted = await db
-    .deleteFrom('messages')
-    .where('id', '=', id)
-    .returning(['id', 'connection_id as connectionId'])
-    .executeTakeFirst();
+  const deleted = await removeMessage(db, id);
   if (!deleted) return;
   const sides = await db
     .selectFrom('edges')

@@ -1,7 +1,7 @@
 /** Your card, your choices, and the ways out. */
 import { type City, describeCity } from '@music-social/core';
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { CitySheet } from '../components/CitySheet';
 import { ProfileCard } from '../components/profile/ProfileCard';
 import { AccountPanel } from '../components/settings/AccountPanel';

@@ -5,8 +5,10 @@ import * as Camera from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
 import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
 import { connect, ok } from '../../server/test/support/client';
 import { itemsOf } from '../../server/test/support/connecting';
+import { linkOpened } from '../src/store/device';
 import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
 
 const openSheets = () => screen.queryAllByText('Save this connection').length;
@@ -82,4 +84,29 @@ test('a link opened while signed out waits through sign-in, and then for Save', 
   expect(await itemsOf(ben, '/connections')).toEqual([]);
   await tap('Save');
   await waitFor(async () => expect(await itemsOf(ben, '/connections')).toHaveLength(1));
+});
+
+test('a link that arrives while a note is being typed waits its turn', async () => {
+  const [ana, ben, cem] = [
+    await server.signUp('Ana'),
+    await server.signUp('Ben'),
+    await server.signUp('Cem'),
+  ];
+  await launch(ana);
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  async function openLinkOf(owner) {
+    const { url } = await ok(owner.get('/connect/code'));
+    act(() => void store.dispatch(linkOpened(url)));
+  }
+  await openLinkOf(ben);
+  await type('Private note', 'Green jacket');
+  await openLinkOf(cem);
+  expect(screen.queryByText(`@${cem.handle}`)).toBeNull();
+  await tap('Save');
+  await screen.findByText(`@${cem.handle}`);
+  const [saved] = await itemsOf(ana, '/connections');
+  expect(await ok(ana.get(`/connections/${saved.id}`))).toMatchObject({
+    person: { id: ben.id },
+    note: 'Green jacket',
+  });
 });

@@ -12,16 +12,29 @@ export const deviceSlice = createSlice({
     clockOffset: 0,
     /** A scanned, tapped or opened link that waits to be handled, through sign-in if need be. */
     openedLink: null as string | null,
+    /** While a note is being typed for the opened link, other links wait their turn. */
+    linkHeld: false,
+    laterLinks: [] as string[],
   },
   reducers: {
     appearanceChosen: (state, { payload }: PayloadAction<AppearanceChoice>) =>
       void (state.appearance = payload),
     networkChanged: (state, { payload }: PayloadAction<boolean>) => void (state.online = payload),
     clockOffsetMeasured: (state, { payload }: PayloadAction<number>) => void (state.clockOffset = payload),
-    linkOpened: (state, { payload }: PayloadAction<string>) => void (state.openedLink = payload),
-    linkHandled: (state) => void (state.openedLink = null),
+    linkOpened(state, { payload: url }: PayloadAction<string>) {
+      if (!state.linkHeld) state.openedLink = url;
+      else if (url !== state.openedLink && !state.laterLinks.includes(url)) state.laterLinks.push(url);
+    },
+    linkHoldChanged: (state, { payload }: PayloadAction<boolean>) => void (state.linkHeld = payload),
+    linkHandled: (state) => void (state.openedLink = state.laterLinks.shift() ?? null),
   },
 });
 
-export const { appearanceChosen, networkChanged, clockOffsetMeasured, linkOpened, linkHandled } =
-  deviceSlice.actions;
+export const {
+  appearanceChosen,
+  networkChanged,
+  clockOffsetMeasured,
+  linkOpened,
+  linkHoldChanged,
+  linkHandled,
+} = deviceSlice.actions;

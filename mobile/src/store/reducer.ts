@@ -29,7 +29,7 @@ export const createReducer = () =>
   combineReducers({
     session: saved('session', sessionSlice.reducer),
     secrets: saved('secrets', secretsSlice.reducer, { storage: vault }),
-    device: saved('device', deviceSlice.reducer, { blacklist: ['online'] }),
+    device: saved('device', deviceSlice.reducer, { blacklist: ['online', 'linkHeld'] }),
     outbox: saved('outbox', outboxSlice.reducer),
     api: saved('cache', api.reducer, { whitelist: ['queries'], transforms: [boundedCache], throttle: 500 }),
   });

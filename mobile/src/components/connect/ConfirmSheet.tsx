@@ -1,10 +1,11 @@
 /** Every scan, tap and link to a person ends here. Nobody is connected until Save. */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { connectionNote, type Person, type Show } from '@music-social/core';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useDefaultShow } from '../../hooks/useDefaultShow';
+import { linkHoldChanged } from '../../store/device';
 import { scanWrite } from '../../store/features/connect';
 import { useAppDispatch } from '../../store/hooks';
 import { writeDiscarded } from '../../store/outbox/slice';
@@ -34,6 +35,12 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
   const show = chosen === undefined ? (suggested ?? null) : chosen;
   const name = owner?.displayName ?? (link.kind === 'tag' ? "the tag's owner" : `@${link.handle}`);
 
+  const noteAtStake = Boolean(useWatch({ control: form.control, name: 'note' }).trim()) && !errors.root;
+  useEffect(() => {
+    dispatch(linkHoldChanged(visible && noteAtStake));
+    return () => void dispatch(linkHoldChanged(false));
+  }, [dispatch, visible, noteAtStake]);
+
   const save = form.handleSubmit(async ({ note }) => {
     setLeaving(false);
     const code = link.kind === 'tag' ? { tagId: link.tagId } : { token: link.token, handle: link.handle };
@@ -48,7 +55,7 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
 
   function close() {
     if (isSubmitting) return;
-    if (form.getValues('note').trim() && !errors.root) setLeaving(true);
+    if (noteAtStake) setLeaving(true);
     else onClose();
   }
 

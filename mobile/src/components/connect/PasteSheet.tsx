@@ -36,7 +36,11 @@ export function PasteSheet({ visible, onClose }: { visible: boolean; onClose(): 
       <Field
         label="Their link"
         hint="Ask them to tap Share My Link."
-        error={verdict === 'foreign' ? `That isn't a ${APP_NAME} link. Paste the whole of it.` : undefined}
+        error={
+          verdict === 'foreign'
+            ? `That isn't a ${APP_NAME} link. Paste the whole link and nothing else.`
+            : undefined
+        }
         value={text}
         onChangeText={(typed) => {
           setText(typed);

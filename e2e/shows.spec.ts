@@ -212,6 +212,9 @@ test("the list keeps each venue's clock, and its filters find what they should",
   await button(tokyo, 'Show Fri 5 Mar').click();
   await expect(card(tokyo, 'Wet')).toHaveCount(0);
   await expect(card(tokyo, 'Geese')).toHaveAccessibleName(/Fri 5 Mar · 20:00 · New York time/);
+  await chip(tokyo, 'Fri 5 Mar').click();
+  await field(tokyo, 'Last day').fill('2027-03-07');
+  await expect(button(tokyo, 'Show Fri 5 Mar – Sun 7 Mar')).toBeVisible();
   expect((await ok(ada.get('/me'))).city.id).toBe(CITIES.berlin);
 });
 

@@ -6,7 +6,7 @@ import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 import { space } from '../theme';
 import { calendarDay, dateOfDay } from '../utils/placeTime';
-import { Button, Field, Inline, Text } from './ui';
+import { Button, Column, Field, Inline, Text } from './ui';
 
 const SHARED = { locale: 'en-GB', startWeekOnMonday: true, startYear: 1940, endYear: 2099 };
 
@@ -26,7 +26,7 @@ function Frame({ children }: { children: ReactNode }) {
 }
 
 /** The way in by keyboard: the calendar replaces its months as focus scrolls them, so Tab never reaches a day. */
-function TypedDate({ onChoose }: { onChoose(date: string): void }) {
+function TypedDate({ label, onChoose }: { label: string; onChoose(date: string): void }) {
   const [text, setText] = useState('');
   const [wrong, setWrong] = useState(false);
   function change(typed: string) {
@@ -37,7 +37,7 @@ function TypedDate({ onChoose }: { onChoose(date: string): void }) {
   }
   return (
     <Field
-      label="Type a date, or choose one below"
+      label={label}
       placeholder="yyyy-mm-dd"
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
@@ -69,7 +69,7 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
   return (
     <View>
       <View style={styles.typed}>
-        <TypedDate onChoose={onChoose} />
+        <TypedDate label="Type a date, or choose one below" onChoose={onChoose} />
       </View>
       <Frame>
         <Calendar
@@ -98,18 +98,32 @@ export interface DateRange {
 }
 
 export function RangeCalendar({ from, to, onChange }: DateRange & { onChange(range: DateRange): void }) {
+  const span = (one?: string, other?: string) => {
+    const [first, last] = [one, other].filter(Boolean).sort();
+    onChange({ from: first, to: last });
+  };
   return (
-    <Frame>
-      <Calendar
-        {...SHARED}
-        mode="range"
-        startDate={from ? new Date(calendarDay(from).setHours(0)) : undefined}
-        endDate={to ? calendarDay(to) : undefined}
-        onChange={({ startDate, endDate }) =>
-          onChange({ from: startDate && dateOfDay(startDate), to: endDate && dateOfDay(endDate) })
-        }
-      />
-    </Frame>
+    <>
+      <Inline style={styles.ends}>
+        <Column grow>
+          <TypedDate label="First day" onChoose={(day) => span(day, to)} />
+        </Column>
+        <Column grow>
+          <TypedDate label="Last day" onChoose={(day) => span(from, day)} />
+        </Column>
+      </Inline>
+      <Frame>
+        <Calendar
+          {...SHARED}
+          mode="range"
+          startDate={from ? new Date(calendarDay(from).setHours(0)) : undefined}
+          endDate={to ? calendarDay(to) : undefined}
+          onChange={({ startDate, endDate }) =>
+            onChange({ from: startDate && dateOfDay(startDate), to: endDate && dateOfDay(endDate) })
+          }
+        />
+      </Frame>
+    </>
   );
 }
 
@@ -117,5 +131,6 @@ const styles = StyleSheet.create({
   // Seven days need the sheet's whole width.
   frame: { height: 400, marginHorizontal: -space.gutter, overflow: 'hidden' },
   typed: { marginBottom: space.sm },
+  ends: { alignItems: 'flex-start' },
   years: { justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-/** The app's tests run twice, as iOS and as Android, against one real server. Only native modules are faked. */
+/** The app's tests run twice, as iOS and as Android, against the real server. Only native modules are faked. */
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -41,8 +41,6 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/support/startServer.js',
-  globalTeardown: '<rootDir>/test/support/stopServer.js',
   testTimeout: 120_000,
   // The cache and the sender leave timers behind, as a running app would.
   forceExit: true,

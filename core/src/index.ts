@@ -1,6 +1,7 @@
 export * from './accountExport';
 export * from './accounts';
 export * from './brand';
+export * from './catchUp';
 export * from './chat';
 export * from './cities';
 export * from './connect';

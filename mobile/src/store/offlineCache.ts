@@ -2,6 +2,7 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
 import { api } from './api';
+import type { JoinedPage } from './longList';
 
 // Android reads at most 2 MB from one AsyncStorage entry, and holds 6 MB in all. The outbox has the rest.
 export const CACHE_BUDGET_BYTES = 1_500_000;
@@ -27,19 +28,37 @@ function bytesOf(value: unknown): number {
   return bytes;
 }
 
-/** The data as it fits in `room`: whole, or the first pages of a list. */
-function fit(data: unknown, room: number): { data: unknown; bytes: number } | undefined {
-  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
-  if (!pages || !pageParams) return bytesOf(data) <= room ? { data, bytes: bytesOf(data) } : undefined;
-  let [count, bytes] = [0, 0];
-  for (const [index, page] of pages.entries()) {
-    const more = bytesOf(page) + String(pageParams[index]).length + 8;
-    // One long list may not take more than two thirds of what is left.
-    if (bytes + more > (count ? (room * 2) / 3 : room)) break;
-    [count, bytes] = [count + 1, bytes + more];
+const PAGE_OVERHEAD = 64;
+
+/** The page's first rows. A later refresh brings the rest, and the cursor that goes on from them. */
+function firstRows(page: JoinedPage<unknown>, room: number): { page: JoinedPage<unknown>; bytes: number } {
+  let bytes = String(page.next).length + PAGE_OVERHEAD;
+  for (const [index, item] of page.items.entries()) {
+    if (bytes + bytesOf(item) > room)
+      return { page: { ...page, items: page.items.slice(0, index), next: null }, bytes };
+    bytes += bytesOf(item);
   }
-  return count
-    ? { data: { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) }, bytes }
+  return { page, bytes };
+}
+
+/** The data as it fits in `room`: whole, or the start of a list. */
+function fit(data: unknown, room: number): { data: unknown; bytes: number } | undefined {
+  const { pages, pageParams } = (data ?? {}) as { pages?: JoinedPage<unknown>[]; pageParams?: unknown[] };
+  if (!pages || !pageParams) return bytesOf(data) <= room ? { data, bytes: bytesOf(data) } : undefined;
+  const kept = [];
+  let bytes = 0;
+  for (const [index, whole] of pages.entries()) {
+    const cursorBytes = String(pageParams[index]).length;
+    // One long list may not take more than three quarters of what is left.
+    const left = (index || whole.span ? room * 0.75 : room) - bytes - cursorBytes;
+    const { page, bytes: more } = firstRows(whole, left);
+    if (more > left || (page !== whole && !(whole.span && page.items.length))) break;
+    kept.push(page);
+    bytes += more + cursorBytes;
+    if (page !== whole) break;
+  }
+  return kept.length
+    ? { data: { pages: kept, pageParams: pageParams.slice(0, kept.length) }, bytes }
     : undefined;
 }
 

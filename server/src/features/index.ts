@@ -1,4 +1,5 @@
 import type { Routes } from '../http/routes';
+import { catchUpRoutes } from '../live/catchUp';
 import { streamRoutes } from '../live/routes';
 import { deletionPageRoutes } from './account/deletionPage';
 import { accountRoutes } from './account/routes';
@@ -35,4 +36,5 @@ export const FEATURES: Routes[] = [
   pulseRoutes,
   moderationRoutes,
   streamRoutes,
+  catchUpRoutes,
 ];

@@ -1,11 +1,11 @@
 import type { JournalEntry, JournalVenue, Page } from '@music-social/core';
-import { api, PAGED } from '../api';
+import { api } from '../api';
+import { longList } from '../longList';
 
 export const journalApi = api.injectEndpoints({
   endpoints: (build) => ({
     journal: build.infiniteQuery<Page<JournalEntry>, { venue?: string }, string | null>({
-      infiniteQueryOptions: PAGED,
-      query: ({ queryArg, pageParam }) => ({ url: '/journal', params: { ...queryArg, cursor: pageParam } }),
+      ...longList<JournalEntry, { venue?: string }>('/journal'),
       providesTags: ['Journal'],
     }),
     journalVenues: build.query<Page<JournalVenue>, void>({

@@ -7,7 +7,8 @@ import {
   type Page,
 } from '@music-social/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { api, PAGED } from '../api';
+import { api } from '../api';
+import { longList } from '../longList';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
 import type { RootState, Thunk } from '../types';
@@ -18,11 +19,7 @@ export const EVERYONE = { q: '' };
 export const peopleApi = api.injectEndpoints({
   endpoints: (build) => ({
     people: build.infiniteQuery<Page<ConnectionRow>, { q: string }, string | null>({
-      infiniteQueryOptions: PAGED,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/connections',
-        params: { q: queryArg.q || undefined, cursor: pageParam },
-      }),
+      ...longList<ConnectionRow, { q: string }>('/connections', ({ q }) => !q),
       providesTags: ['Connections'],
     }),
     connection: build.query<Connection, string>({

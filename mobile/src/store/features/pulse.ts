@@ -1,6 +1,7 @@
 /** Connections' posts, and your own. */
 import type { Page, Post, PostInput, ShowSummary } from '@music-social/core';
-import { api, itemsOf, PAGED } from '../api';
+import { api, itemsOf } from '../api';
+import { longList } from '../longList';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
 import type { StoreAccess } from '../types';
@@ -9,21 +10,19 @@ import { connectionEnded } from './parting';
 type Feed = 'pulse' | 'myPosts';
 
 export const pulseApi = api.injectEndpoints({
-  endpoints: (build) => {
-    const feed = (id: Feed, url: string) =>
-      build.infiniteQuery<Page<Post>, void, string | null>({
-        infiniteQueryOptions: PAGED,
-        query: ({ pageParam }) => ({ url, params: { before: pageParam } }),
-        providesTags: [{ type: 'Pulse', id }],
-      });
-    return {
-      pulse: feed('pulse', '/pulse'),
-      myPosts: feed('myPosts', '/me/posts'),
-      deletePost: build.mutation<null, string>({
-        query: (id) => ({ method: 'DELETE', url: `/posts/${id}` }),
-      }),
-    };
-  },
+  endpoints: (build) => ({
+    pulse: build.infiniteQuery<Page<Post>, void, string | null>({
+      ...longList<Post, void>('/pulse'),
+      providesTags: [{ type: 'Pulse', id: 'pulse' }],
+    }),
+    myPosts: build.infiniteQuery<Page<Post>, void, string | null>({
+      ...longList<Post, void>('/me/posts'),
+      providesTags: [{ type: 'Pulse', id: 'myPosts' }],
+    }),
+    deletePost: build.mutation<null, string>({
+      query: (id) => ({ method: 'DELETE', url: `/posts/${id}` }),
+    }),
+  }),
 });
 
 const refresh = (id: Feed) => api.util.invalidateTags([{ type: 'Pulse', id }]);

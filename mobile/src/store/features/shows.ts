@@ -12,6 +12,7 @@ import type {
 } from '@music-social/core';
 import { toast } from '../../services/toasts';
 import { api, PAGED } from '../api';
+import { longList } from '../longList';
 import { onStreamEvent } from '../reactions';
 
 export type ShowFilters = Omit<ShowsQuery, 'cursor'>;
@@ -24,13 +25,11 @@ const page = (url: string, cursor: string | null, params?: object) => ({
 export const showsApi = api.injectEndpoints({
   endpoints: (build) => ({
     shows: build.infiniteQuery<Page<Show>, ShowFilters, string | null>({
-      infiniteQueryOptions: PAGED,
-      query: ({ queryArg, pageParam }) => page('/shows', pageParam, queryArg),
+      ...longList<Show, ShowFilters>('/shows'),
       providesTags: (_data, _error, { mine }) => ['Shows', 'Connections', mine ? 'Plans' : null],
     }),
     plans: build.infiniteQuery<Page<Show>, void, string | null>({
-      infiniteQueryOptions: PAGED,
-      query: ({ pageParam }) => page('/me/plans', pageParam),
+      ...longList<Show, void>('/me/plans', () => true),
       providesTags: ['Shows', 'Plans'],
     }),
     show: build.query<ShowDetail, string>({

@@ -71,6 +71,9 @@ export async function memberRoutes(s: Scene, who: Outsider, me: Member): Promise
     'PUT /me/device': own(204, { pushToken: randomUUID(), platform: 'web' }),
     'GET /me/export': naming(own(), who === 'blocker'),
     'GET /stream': [],
+    'GET /catch-up': ['/connections', '/pulse', '/journal'].flatMap((list) =>
+      at(200, `/catch-up?list=${list}&pages=2`),
+    ),
 
     'GET /connect/key': own(),
     'GET /connect/code': own(),

@@ -58,6 +58,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Metro would bundle all of it. Import from 'date-fns/format' and so on.",
+        },
+      ],
+    },
+  },
+  {
     files: ['scripts/**', 'bench/**', 'mobile/*.js', 'mobile/plugins/**'],
     languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly' } },
   },

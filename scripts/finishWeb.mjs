@@ -25,6 +25,6 @@ for (const file of built.filter((name) => /\.(js|css|html|ttf|wasm|json)$/.test(
   fs.writeFileSync(`${file}.gz`, zlib.gzipSync(bytes));
   fs.writeFileSync(
     `${file}.br`,
-    zlib.brotliCompressSync(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    zlib.brotliCompressSync(bytes, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } }),
   );
 }

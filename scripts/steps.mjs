@@ -101,6 +101,7 @@ export const buildWeb = () =>
         'package-lock.json',
         'core/src',
         'scripts/finishWeb.mjs',
+        'scripts/trimFonts.mjs',
         ...APP_INPUTS.map((name) => `mobile/${name}`),
       ],
       output: 'mobile/dist/web',

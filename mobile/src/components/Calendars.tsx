@@ -1,5 +1,6 @@
 /** The one place that uses react-native-paper-dates. Its scrolling calendar is the one whose targets fit a thumb. */
-import { addYears, isMatch } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { isMatch } from 'date-fns/isMatch';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';

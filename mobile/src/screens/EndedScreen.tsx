@@ -1,6 +1,6 @@
 /** People who are no longer connections, and can still be blocked or reported. */
 import type { Person } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { PartingSheet } from '../components/people/PartingSheet';
 import { ReportSheet, type ReportTarget } from '../components/ReportSheet';

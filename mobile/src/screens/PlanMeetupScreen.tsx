@@ -1,7 +1,7 @@
 /** Gathers what the form starts from: the meetup being edited, or the show and person that it was opened on. */
 import { type Meetup, venueNow } from '@music-social/core';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { MeetupForm } from '../components/meetups/MeetupForm';

@@ -1,6 +1,7 @@
 /** Labels for times that belong to a place. They read the time's own wall clock, never the phone's. */
 import { HOUR, nightOf, venueClock, venueDate, venueOffset } from '@music-social/core';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { dotted } from './words';
 
 interface PlaceSpan {

@@ -1,5 +1,5 @@
 import type { Message } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OutgoingMessage } from '../../store/features/chat';

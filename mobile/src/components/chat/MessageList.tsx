@@ -1,5 +1,5 @@
 import type { Message } from '@music-social/core';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { asFailure } from '../../services/http';

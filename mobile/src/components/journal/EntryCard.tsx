@@ -1,5 +1,5 @@
 import type { JournalEntry, Person } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';

@@ -1,5 +1,5 @@
 import type { JournalEntry, Show } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { useJournal } from '../../hooks/useJournal';

@@ -1,5 +1,5 @@
 import type { Connection, Meeting, Show } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { asFailure } from '../../services/http';

@@ -1,5 +1,5 @@
 import type { WaitingVisitor } from '@music-social/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { asFailure } from '../../services/http';
 import { visitorNoteWrite, visitorsApi } from '../../store/features/visitors';

@@ -1,5 +1,5 @@
 import { MINUTE, type Post } from '@music-social/core';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '../../theme';

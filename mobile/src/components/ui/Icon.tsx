@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type Colour, useTheme } from '../../theme';
+import type { IconName } from '../../theme/icons';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({

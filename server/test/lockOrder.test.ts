@@ -32,7 +32,7 @@ test('an import that postpones a show waits for an attendee who is busy at it', 
   expect(await ok(fan.get(`/shows/${id}`))).toMatchObject({ myStatus: 'going', goingCount: 1 });
 });
 
-test('the loser of a deadlock is told to try again', async () => {
+test('a request that keeps losing deadlocks is told to try again', async () => {
   const fan = await server.signUp();
   await sql`create function lose() returns trigger language plpgsql as 'begin raise deadlock_detected; end'`.execute(
     server.db,

@@ -72,6 +72,8 @@ test.each([
   [51.4651, -0.1149, 'London'],
   [52.3906, 13.0645, 'Potsdam'],
   [39.9656, -75.1349, 'Philadelphia'],
+  [-40, -135, 'Adamstown'],
+  [90, 0, 'Longyearbyen'],
 ])('%d, %d is in %s', async (lat, lng, name) => {
   expect((await ok(sam.post('/cities/nearest', { lat, lng }))).name).toBe(name);
 });

@@ -7,6 +7,7 @@ import type { Config } from '../config';
 import { OperatorError } from '../operatorError';
 import { type Embedded, openEmbedded } from './embedded';
 import { migrate } from './migrate';
+import { planningOnce } from './statements';
 import type { Tables } from './tables';
 
 /** The database, or a transaction on it. Inside a transaction use only that: the embedded database has one connection. */
@@ -52,7 +53,7 @@ function openPool(config: Config, options: pg.PoolConfig, embedded?: Embedded): 
   // A connection that drops fails its query and is replaced; unheard, its error would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: planningOnce(pool) }) }),
     pool,
     embedded: Boolean(embedded),
     async close() {

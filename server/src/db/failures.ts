@@ -15,3 +15,11 @@ export function isPassingFailure(error: unknown): boolean {
 
 /** Whether a row that the write points at was deleted after the route had checked it. */
 export const isDanglingReference = (error: unknown) => (error as { code?: string }).code === '23503';
+
+/** Whether a newer node's migration has changed the columns that a prepared statement returns. */
+export const isOutdatedPlan = (error: unknown) =>
+  (error as { routine?: string }).routine === 'RevalidateCachedQuery';
+
+/** Whether the database undid the work for no fault of its own. After a lost connection, nobody knows. */
+export const isUndone = (error: unknown) =>
+  (error as { code?: string }).code === '40P01' || isOutdatedPlan(error);

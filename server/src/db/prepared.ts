@@ -1,7 +1,8 @@
 import type pg from 'pg';
 import { isPassingFailure } from './failures';
+import { retrying } from './statements';
 
-/** A query that each connection plans once. For the hot paths; the rest use Kysely. */
+/** A query with a fixed text, for the hot paths. The rest are built with Kysely. */
 export function prepared<Row extends pg.QueryResultRow, Values extends unknown[]>(
   name: string,
   text: string,
@@ -10,7 +11,7 @@ export function prepared<Row extends pg.QueryResultRow, Values extends unknown[]
     // Not pool.query, which throws the connection and its plans away after any refused statement.
     const client = await pool.connect();
     try {
-      const { rows } = await client.query<Row>({ name, text, values });
+      const { rows } = await retrying(() => client.query<Row>({ name, text, values }));
       client.release();
       return rows;
     } catch (error) {

@@ -61,7 +61,8 @@ create table emailed_codes (
   primary key (email, purpose)
 );
 
-create table rate_limits (
+-- Unlogged, so that counting a write doesn't wait for the disk a second time. Only a crash resets the counts.
+create unlogged table rate_limits (
   key text primary key,
   used integer not null,
   resets_at timestamptz(3) not null

@@ -1,6 +1,7 @@
 /** Deleting an account. Most of it is the tables' own cascades; this adds what no cascade can express. */
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import type { Services } from '../../services';
 import { announce, announceGone } from '../meetups/announce';
 import { membersOf, wholeMeetups } from '../meetups/queries';
@@ -82,7 +83,7 @@ async function erase(trx: Db, id: string) {
 
 export async function deleteAccount(services: Services, id: string): Promise<void> {
   const { db, events } = services;
-  const erased = await db.transaction().execute((trx) => erase(trx, id));
+  const erased = await inTransaction(db, (trx) => erase(trx, id));
   if (!erased) return;
   events.endStreams(id);
   for (const { peer_id, connection_id } of erased.edges)

@@ -1,4 +1,5 @@
 import { AccountExport, DeviceInput, HOUR, noContent } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import { spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
 import { deleteAccount } from './deletion';
@@ -20,7 +21,7 @@ export const accountRoutes: Routes = (app, services) => {
     },
     async ({ session, body }, reply) => {
       const device = { push_token: body.pushToken, platform: body.platform };
-      await db.transaction().execute(async (trx) => {
+      await inTransaction(db, async (trx) => {
         // A phone that changes hands must stop getting the last account's notifications.
         await trx.deleteFrom('device_tokens').where('push_token', '=', body.pushToken).execute();
         await trx

@@ -1,4 +1,5 @@
 import { CodeRequest, noContent, SignedIn, VerifyRequest } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import { Refusal } from '../../http/errors';
 import type { Routes } from '../../http/routes';
 import { findMe } from '../profiles/queries';
@@ -29,7 +30,7 @@ export const authRoutes: Routes = (app, services) => {
     async ({ body: { email, code }, ip }) => {
       await redeemCode(services, { email, purpose: 'sign-in', ip }, code);
       // One transaction, so that a suspension either refuses this session or ends it.
-      const { accountId, token } = await db.transaction().execute(async (trx) => {
+      const { accountId, token } = await inTransaction(db, async (trx) => {
         const account = await trx
           .insertInto('accounts')
           .values({ email, created_at: clock.now() })

@@ -15,6 +15,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { forbidden, notFound } from '../../http/errors';
 import { readCursor, timeAndId } from '../../http/paging';
 import { spend } from '../../http/rateLimit';
@@ -87,9 +88,7 @@ export const chatRoutes: Routes = (app, { db, clock, events }) => {
     async ({ session: { userId }, params, body: { id = randomUUID(), body } }, reply) => {
       await spend(db, clock.now(), SENDS, userId);
       const draft = { id, connectionId: params.id, senderId: userId, body };
-      const { message, audience } = await db
-        .transaction()
-        .execute((trx) => sendMessage(trx, draft, clock.now()));
+      const { message, audience } = await inTransaction(db, (trx) => sendMessage(trx, draft, clock.now()));
       if (audience.length) events.publish(audience, 'message', message);
       return reply.code(201).send(message);
     },
@@ -107,7 +106,7 @@ export const chatRoutes: Routes = (app, { db, clock, events }) => {
     },
     async ({ session: { userId }, params: { id: connectionId }, body }, reply) => {
       const now = clock.now();
-      const { peerId, seq } = await db.transaction().execute(async (trx) => {
+      const { peerId, seq } = await inTransaction(db, async (trx) => {
         await lockThread(trx, connectionId);
         const thread = await requireThread(trx, userId, connectionId);
         return { ...thread, seq: await markRead(trx, connectionId, userId, body.seq, now) };

@@ -24,7 +24,14 @@ interface Entry extends Point {
   district: boolean;
 }
 
-const METERS_PER_DEGREE = 111_000;
+/** In metres: three bands of latitude. */
+const LONGEST_REACH = 33_300;
+
+/** The point on a sphere of radius 1. Of two such points, the nearer to a third has the larger dot product. */
+function toDirection({ lat, lng }: Point): [number, number, number] {
+  const [north, east] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
+  return [Math.cos(north) * Math.cos(east), Math.cos(north) * Math.sin(east), Math.sin(north)];
+}
 
 function load() {
   const require = createRequire(import.meta.url);
@@ -47,8 +54,11 @@ function load() {
       };
     })
     .sort((a, b) => b.population - a.population);
+  const towns = largestFirst.filter(({ district }) => !district);
+  const directions = new Float64Array(towns.length * 3);
+  towns.forEach((town, index) => directions.set(toDirection(town), index * 3));
   const byLatitude = new Map<number, Entry[]>();
-  for (const entry of largestFirst.filter(({ district }) => !district)) {
+  for (const entry of towns) {
     const band = Math.floor(entry.lat * 10);
     byLatitude
       .set(band, byLatitude.get(band) ?? [])
@@ -57,7 +67,8 @@ function load() {
   }
   // Searching one long text is many times quicker than visiting each entry.
   const names = largestFirst.map(({ key }, rank) => `${key}\t${rank}\n`).join('');
-  return { largestFirst, byLatitude, names, byId: new Map(largestFirst.map((entry) => [entry.id, entry])) };
+  const byId = new Map(largestFirst.map((entry) => [entry.id, entry]));
+  return { largestFirst, towns, directions, byLatitude, names, byId };
 }
 
 let loaded: ReturnType<typeof load> | undefined;
@@ -95,23 +106,30 @@ export function searchCities(query: string, limit: number): City[] {
   return found.map(toCity);
 }
 
+function closestTown(point: Point): Entry {
+  const { towns, directions } = gazetteer();
+  const [x, y, z] = toDirection(point);
+  let closest = 0;
+  for (let at = 0, best = -Infinity; at < directions.length; at += 3) {
+    const product =
+      x * Number(directions[at]) + y * Number(directions[at + 1]) + z * Number(directions[at + 2]);
+    if (product <= best) continue;
+    best = product;
+    closest = at / 3;
+  }
+  return towns[closest] as Entry;
+}
+
 /**
  * The city that a point belongs to. A city's reach grows with its population, so a club in the east of
  * Berlin is in Berlin, and not in a village whose centre happens to be closer.
  */
 export function nearestCity(point: Point): City {
-  const { byLatitude, largestFirst } = gazetteer();
   const band = Math.floor(point.lat * 10);
-  const nearby = [-3, -2, -1, 0, 1, 2, 3]
-    .flatMap((step) => byLatitude.get(band + step) ?? [])
+  const [largest] = [-3, -2, -1, 0, 1, 2, 3]
+    .flatMap((step) => gazetteer().byLatitude.get(band + step) ?? [])
     .filter(({ lng }) => Math.abs(lng - point.lng) < 1)
-    .map((entry) => ({ entry, meters: distanceMeters(point, entry) }))
-    .filter(({ meters }) => meters < 0.3 * METERS_PER_DEGREE);
-  const within = nearby.filter(({ entry, meters }) => meters <= 8 * Math.sqrt(entry.population));
-  if (within.length)
-    return toCity(within.reduce((a, b) => (b.entry.population > a.entry.population ? b : a)).entry);
-  const measured = nearby.length
-    ? nearby
-    : largestFirst.map((entry) => ({ entry, meters: distanceMeters(point, entry) }));
-  return toCity(measured.reduce((a, b) => (b.meters < a.meters ? b : a)).entry);
+    .filter((town) => distanceMeters(point, town) <= Math.min(LONGEST_REACH, 8 * Math.sqrt(town.population)))
+    .sort((a, b) => b.population - a.population);
+  return toCity(largest ?? closestTown(point));
 }

@@ -3,6 +3,7 @@ import { DAY, type Person, type TokenClaims } from '@music-social/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { idInUse } from '../../http/errors';
 import type { Services } from '../../services';
 import { later } from '../../time/clock';
@@ -39,7 +40,7 @@ export async function keepMissedScan(
   { id = randomUUID(), scannerId, ownerId, claims, showId, note }: ExpiredScan,
 ): Promise<Person> {
   const now = clock.now();
-  const owner = await db.transaction().execute(async (trx) => {
+  const owner = await inTransaction(db, async (trx) => {
     if (!(await lockPair(trx, scannerId, ownerId)) || (await isBarred(trx, ownerId, scannerId, claims))) {
       throw couldNotConnect();
     }

@@ -1,5 +1,6 @@
 /** Remove, Block and Unblock. To the other person, the first two look the same. */
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { notFound } from '../../http/errors';
 import type { Services } from '../../services';
 import { deleteChat } from '../chat/queries';
@@ -47,7 +48,7 @@ async function findPeer(db: Db, memberId: string, id: string) {
 
 /** Also counts when the other side removed or blocked first, so that each person's removal sticks. */
 export async function remove(services: Services, memberId: string, id: string): Promise<void> {
-  const announce = await services.db.transaction().execute(async (trx) => {
+  const announce = await inTransaction(services.db, async (trx) => {
     const peerId = await findPeer(trx, memberId, id);
     if (peerId === undefined) throw notFound('connection');
     const bothHere = peerId !== null && (await lockPair(trx, memberId, peerId));
@@ -82,7 +83,7 @@ export async function remove(services: Services, memberId: string, id: string): 
 }
 
 export async function block(services: Services, memberId: string, otherId: string): Promise<void> {
-  const announce = await services.db.transaction().execute(async (trx) => {
+  const announce = await inTransaction(services.db, async (trx) => {
     if (!(await lockPair(trx, memberId, otherId))) throw notFound('person');
     await trx
       .insertInto('blocks')
@@ -96,7 +97,7 @@ export async function block(services: Services, memberId: string, otherId: strin
 
 /** Restores the pair's connection, unless it was removed or the other's block still stands. */
 export async function unblock(services: Services, memberId: string, otherId: string): Promise<void> {
-  const restoredId = await services.db.transaction().execute(async (trx) => {
+  const restoredId = await inTransaction(services.db, async (trx) => {
     await lockPair(trx, memberId, otherId);
     const lifted = await trx
       .deleteFrom('blocks')

@@ -14,6 +14,7 @@ import {
   pageQuery,
   PeopleQuery,
 } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import { invalidField } from '../../http/errors';
 import { readCursor, timeAndId, writeCursor } from '../../http/paging';
 import { type Routes, sendJson } from '../../http/routes';
@@ -95,7 +96,7 @@ export const peopleRoutes: Routes = (app, services) => {
     },
     async ({ session: { userId }, params: { id, meetingId }, body: { showId } }) => {
       const correction = { memberId: userId, connectionId: id, meetingId, showId };
-      await db.transaction().execute((trx) => correctMeeting(trx, clock.now(), correction));
+      await inTransaction(db, (trx) => correctMeeting(trx, clock.now(), correction));
       await publishConnection(services, id);
       return requireConnection(db, userId, id);
     },

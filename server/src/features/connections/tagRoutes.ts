@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { notFound, Refusal } from '../../http/errors';
 import { type RateLimit, spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
@@ -67,7 +68,7 @@ export const tagRoutes: Routes = (app, services) => {
     { schema: { summary: 'Link a tag, replacing any other', body: TagInput, response: { 200: Tag } } },
     async ({ session, body }) => {
       await spend(db, clock.now(), LINKING, session.userId);
-      await db.transaction().execute((trx) => linkTag(trx, session.userId, body.tagId));
+      await inTransaction(db, (trx) => linkTag(trx, session.userId, body.tagId));
       return describe({ id: body.tagId, state: 'active' });
     },
   );

@@ -2,6 +2,7 @@
 import { MAX_INVITEES, MEETUP_PROBLEMS, type Rsvp } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { forbidden, invalidField } from '../../http/errors';
 import type { Services } from '../../services';
 import { lockAsCreator, lockAsMember, readAsMember, requireActive } from './access';
@@ -28,20 +29,17 @@ export const notAConnection = () => invalidField('inviteeIds', MEETUP_PROBLEMS.n
 
 export async function addGuests(trx: Db, meetupId: string, ids: string[]): Promise<void> {
   if (!ids.length) return;
-  await trx
-    .insertInto('meetup_invites')
-    .values(ids.map((id) => ({ meetup_id: meetupId, user_id: id })))
-    .execute();
+  await sql`insert into meetup_invites (meetup_id, user_id) select ${meetupId}, unnest(${ids}::uuid[])`.execute(
+    trx,
+  );
 }
 
 /** The old link would keep telling a former guest where everyone is, so it goes with the invitation. */
 async function dropGuest(trx: Db, meetupId: string, guestId: string): Promise<void> {
   await trx
-    .deleteFrom('meetup_invites')
-    .where('meetup_id', '=', meetupId)
-    .where('user_id', '=', guestId)
-    .execute();
-  await trx
+    .with('dropped', (query) =>
+      query.deleteFrom('meetup_invites').where('meetup_id', '=', meetupId).where('user_id', '=', guestId),
+    )
     .updateTable('meetups')
     .set({ share_slug: newSlug(), revision: sql`revision + 1` })
     .where('id', '=', meetupId)
@@ -49,7 +47,7 @@ async function dropGuest(trx: Db, meetupId: string, guestId: string): Promise<vo
 }
 
 export async function invite(services: Services, id: string, hostId: string, inviteeIds: string[]) {
-  const { meetup, added } = await services.db.transaction().execute(async (trx) => {
+  const { meetup, added } = await inTransaction(services.db, async (trx) => {
     const connected = await holdConnections(trx, hostId, inviteeIds);
     const before = await lockAsCreator(trx, id, hostId);
     requireActive(before);
@@ -67,7 +65,7 @@ export async function invite(services: Services, id: string, hostId: string, inv
 }
 
 export async function uninvite(services: Services, id: string, hostId: string, guestId: string) {
-  const { meetup, dropped } = await services.db.transaction().execute(async (trx) => {
+  const { meetup, dropped } = await inTransaction(services.db, async (trx) => {
     const { guests } = await lockAsCreator(trx, id, hostId);
     const dropped = guests.some(({ person }) => person.id === guestId);
     if (dropped) await dropGuest(trx, id, guestId);
@@ -81,7 +79,7 @@ export async function uninvite(services: Services, id: string, hostId: string, g
 }
 
 export async function answer(services: Services, id: string, guestId: string, rsvp: Rsvp) {
-  const { meetup, changed } = await services.db.transaction().execute(async (trx) => {
+  const { meetup, changed } = await inTransaction(services.db, async (trx) => {
     const before = await lockAsMember(trx, id, guestId);
     const guest = before.guests.find(({ person }) => person.id === guestId);
     if (!guest) throw forbidden("You're hosting this meetup, so there is nothing to answer.");

@@ -3,6 +3,7 @@ import { MEETUP_PROBLEMS, type MeetupDetails, type MeetupInput, startsInPast } f
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { idInUse, invalidField } from '../../http/errors';
 import type { Services } from '../../services';
 import { readPlaceTime, zoneAt } from '../../time/wallClock';
@@ -48,7 +49,7 @@ async function checkedColumns(trx: Db, details: MeetupDetails, now: Date, saved?
 export async function createMeetup(services: Services, hostId: string, input: MeetupInput) {
   const { id = randomUUID(), inviteeIds } = input;
   const now = services.clock.now();
-  const { meetup, created } = await services.db.transaction().execute(async (trx) => {
+  const { meetup, created } = await inTransaction(services.db, async (trx) => {
     const earlier = await findMeetup(trx, id);
     if (earlier) return { meetup: earlier, created: false };
     const columns = await checkedColumns(trx, input, now);
@@ -75,7 +76,7 @@ async function revise(
   change: 'edited' | 'cancelled',
   decide: (trx: Db, saved: WholeMeetup) => Promise<Partial<Omit<WholeMeetup, 'creator' | 'guests' | 'show'>>>,
 ) {
-  const { meetup, changed } = await services.db.transaction().execute(async (trx) => {
+  const { meetup, changed } = await inTransaction(services.db, async (trx) => {
     const saved = await lockAsCreator(trx, id, hostId);
     const columns = await decide(trx, saved);
     if (isDeepStrictEqual({ ...saved, ...columns }, { ...saved })) return { meetup: saved, changed: false };

@@ -1,5 +1,6 @@
 /** What "remove the content" means for each kind of report. Content that is already gone is no error. */
 import { foldName, type ReportSubject } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import type { Services } from '../../services';
 import { removeMessage } from '../chat/queries';
 import { deletePost } from '../pulse/queries';
@@ -7,7 +8,7 @@ import { deletePost } from '../pulse/queries';
 type Remove = (services: Services, id: string) => Promise<void>;
 
 const member: Remove = ({ db }, id) =>
-  db.transaction().execute(async (trx) => {
+  inTransaction(db, async (trx) => {
     const user = await trx.selectFrom('users').select('handle').where('id', '=', id).executeTakeFirst();
     if (!user) return;
     await trx

@@ -1,6 +1,7 @@
 /** What the operator does with reports. */
 import { id as anId } from '@music-social/core';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { OperatorError } from '../../operatorError';
 import type { Services } from '../../services';
 import { REMOVE } from './removal';
@@ -61,7 +62,7 @@ export async function suspend(services: Services, reportId: string): Promise<str
   const report = await requireReport(db, reportId);
   const { authorId } = report;
   if (!authorId) throw new OperatorError(`No account is behind that ${report.subject}.`);
-  await db.transaction().execute(async (trx) => {
+  await inTransaction(db, async (trx) => {
     await trx.updateTable('accounts').set({ suspended_at: clock.now() }).where('id', '=', authorId).execute();
     await trx.deleteFrom('sessions').where('account_id', '=', authorId).execute();
   });

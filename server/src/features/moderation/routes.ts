@@ -1,6 +1,7 @@
 import { DAY, ReportInput, ReportReceipt } from '@music-social/core';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { idInUse, notFound } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
@@ -50,7 +51,7 @@ export const moderationRoutes: Routes = (app, { db, clock }) => {
     async ({ session: { userId }, body }, reply) => {
       await spend(db, clock.now(), REPORTS, userId);
       const id = body.id ?? randomUUID();
-      await db.transaction().execute((trx) => fileReport(trx, userId, { ...body, id }, clock.now()));
+      await inTransaction(db, (trx) => fileReport(trx, userId, { ...body, id }, clock.now()));
       return reply.code(201).send({ id });
     },
   );

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { invalidField, notFound } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
@@ -45,7 +46,7 @@ export const photoRoutes: Routes = async (app, { db, clock }) => {
         },
       );
       const photo = { id: randomUUID(), jpeg };
-      return db.transaction().execute(async (trx) => {
+      return inTransaction(db, async (trx) => {
         await showOnProfile(trx, userId, photo.id);
         return trx
           .insertInto('photos')
@@ -61,7 +62,7 @@ export const photoRoutes: Routes = async (app, { db, clock }) => {
     '/me/photo',
     { config: { access: 'account' }, schema: { summary: 'Remove your photo', response: { 204: noContent } } },
     async ({ session: { userId } }, reply) => {
-      await db.transaction().execute(async (trx) => {
+      await inTransaction(db, async (trx) => {
         await showOnProfile(trx, userId, null);
         await trx.deleteFrom('photos').where('account_id', '=', userId).execute();
       });

@@ -8,6 +8,7 @@ import {
 } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { Refusal } from '../../http/errors';
 
 const profile = sql<Profile>`profile_json(users)`.as('profile');
@@ -47,24 +48,26 @@ export async function isHandleFree(db: Db, handle: string, accountId: string): P
   return !holder || holder.account_id === accountId;
 }
 
-/** Run in a transaction. Resolves to true when this finished sign-up. */
+async function takeHandle(trx: Db, id: string, handle: string) {
+  await trx
+    .insertInto('handles')
+    .values({ handle, account_id: id })
+    .onConflict((taken) => taken.doNothing())
+    .execute();
+  if (await isHandleFree(trx, handle, id)) return;
+  const message = 'That handle is taken. Try another.';
+  throw new Refusal(409, 'handle_taken', message, { fields: { handle: message } });
+}
+
+/** Resolves to true when this finished sign-up. */
 export async function saveProfile(
-  trx: Db,
+  db: Db,
   id: string,
   input: ProfileInput,
   city: City,
   now: Date,
 ): Promise<boolean> {
   const { handle } = input;
-  await trx
-    .insertInto('handles')
-    .values({ handle, account_id: id })
-    .onConflict((taken) => taken.doNothing())
-    .execute();
-  if (!(await isHandleFree(trx, handle, id))) {
-    const message = 'That handle is taken. Try another.';
-    throw new Refusal(409, 'handle_taken', message, { fields: { handle: message } });
-  }
   const columns = {
     handle,
     display_name: input.displayName,
@@ -74,13 +77,20 @@ export async function saveProfile(
     favourite_artists: input.favouriteArtists,
     artist_keys: input.favouriteArtists.map(foldName),
   };
-  const photo = trx.selectFrom('photos').select('photos.id').where('account_id', '=', id);
-  const joined = await trx
-    .insertInto('users')
-    .values({ id, ...columns, photo_id: photo, created_at: now })
-    .onConflict((exists) => exists.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!joined) await trx.updateTable('users').set(columns).where('id', '=', id).execute();
-  return Boolean(joined);
+  const update = (within: Db) => within.updateTable('users').set(columns).where('id', '=', id);
+  // Most saves keep the handle, and need nothing more.
+  if (await update(db).where('handle', '=', handle).returning('id').executeTakeFirst()) return false;
+
+  return inTransaction(db, async (trx) => {
+    await takeHandle(trx, id, handle);
+    const photo = trx.selectFrom('photos').select('photos.id').where('account_id', '=', id);
+    const joined = await trx
+      .insertInto('users')
+      .values({ id, ...columns, photo_id: photo, created_at: now })
+      .onConflict((exists) => exists.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!joined) await update(trx).execute();
+    return Boolean(joined);
+  });
 }

@@ -33,9 +33,7 @@ export const profileRoutes: Routes = (app, services) => {
     async ({ session: { userId }, body }) => {
       const city = findCity(body.cityId);
       if (!city) throw invalidField('cityId', 'Choose a city from the list.');
-      const joined = await db
-        .transaction()
-        .execute((trx) => saveProfile(trx, userId, body, city, clock.now()));
+      const joined = await saveProfile(db, userId, body, city, clock.now());
       if (joined) await claimOnSignUp(services, userId);
       return me(userId);
     },

@@ -1,5 +1,6 @@
 import { HOUR, idParams, newestFirstQuery, noContent, pageOf, Post, PostInput } from '@music-social/core';
 import { randomUUID } from 'node:crypto';
+import { inTransaction } from '../../db/statements';
 import { readCursor, timeAndId } from '../../http/paging';
 import { spend } from '../../http/rateLimit';
 import { type Routes, sendJson } from '../../http/routes';
@@ -33,9 +34,7 @@ export const pulseRoutes: Routes = (app, services) => {
     async ({ session: { userId }, body }, reply) => {
       await spend(db, clock.now(), POSTS, userId);
       const input = { ...body, id: body.id ?? randomUUID() };
-      const { post, isNew } = await db
-        .transaction()
-        .execute((trx) => createPost(trx, userId, input, clock.now()));
+      const { post, isNew } = await inTransaction(db, (trx) => createPost(trx, userId, input, clock.now()));
       if (isNew) events.publish(await peersOf(db, userId), 'post', post);
       return reply.code(201).send(post);
     },

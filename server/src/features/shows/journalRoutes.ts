@@ -1,4 +1,5 @@
 import { idParams, JournalEntry, JournalQuery, JournalVenue, noContent, pageOf } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import type { Routes } from '../../http/routes';
 import { deleteEntry, listJournal, listJournalVenues } from './journal';
 
@@ -39,7 +40,7 @@ export const journalRoutes: Routes = (app, { db, pool, clock }) => {
       },
     },
     async ({ session, params }, reply) => {
-      await db.transaction().execute((trx) => deleteEntry(trx, session.userId, params.id));
+      await inTransaction(db, (trx) => deleteEntry(trx, session.userId, params.id));
       return reply.code(204).send();
     },
   );

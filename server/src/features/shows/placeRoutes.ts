@@ -1,4 +1,5 @@
 import { DAY, ErrorBody, NearbyQuery, pageOf, Place, PlaceInput, PlacesQuery } from '@music-social/core';
+import { inTransaction } from '../../db/statements';
 import { Refusal } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import type { Routes } from '../../http/routes';
@@ -44,7 +45,7 @@ export const placeRoutes: Routes = (app, { db, clock }) => {
     async ({ session: { userId }, body }, reply) => {
       requireCity(body.cityId, 'cityId');
       await spend(db, clock.now(), NEW_VENUES, userId);
-      const { place, added } = await db.transaction().execute((trx) => addVenue(trx, body, userId));
+      const { place, added } = await inTransaction(db, (trx) => addVenue(trx, body, userId));
       if (!added)
         throw new Refusal(409, 'duplicate_venue', 'That venue is already listed.', { existing: place });
       return reply.code(201).send(place);

@@ -16,6 +16,7 @@ import {
   ShowsQuery,
 } from '@music-social/core';
 import { z } from 'zod';
+import { inTransaction } from '../../db/statements';
 import { notFound, Refusal } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import { type Routes, sendJson } from '../../http/routes';
@@ -76,7 +77,7 @@ export const showRoutes: Routes = async (app, services) => {
     { schema: { summary: 'Add a show', body: ShowInput, response: { 201: Show, 409: DuplicateShow } } },
     async ({ session: { userId }, body }, reply) => {
       await spend(db, clock.now(), SHOW_WRITES, userId);
-      const result = await db.transaction().execute((trx) => addShow(trx, userId, body));
+      const result = await inTransaction(db, (trx) => addShow(trx, userId, body));
       if ('duplicateOf' in result) throw await offerExisting(userId, result);
       return reply.code(201).send(await readShow(pool, userId, result.id));
     },
@@ -106,7 +107,7 @@ export const showRoutes: Routes = async (app, services) => {
     },
     async ({ session: { userId }, params: { id }, body }) => {
       await spend(db, clock.now(), SHOW_WRITES, userId);
-      const result = await db.transaction().execute((trx) => editShow(trx, userId, id, body, clock.now()));
+      const result = await inTransaction(db, (trx) => editShow(trx, userId, id, body, clock.now()));
       if ('duplicateOf' in result) throw await offerExisting(userId, result);
       const show = await readDetail(pool, userId, id);
       events.publish(result.audience, 'show', { id, artist: show.artist, cancelled: show.cancelled });
@@ -138,9 +139,7 @@ export const showRoutes: Routes = async (app, services) => {
       },
     },
     async ({ session: { userId }, params, body }) => {
-      await db
-        .transaction()
-        .execute((trx) => setAttendance(trx, userId, params.id, body.status, clock.now()));
+      await inTransaction(db, (trx) => setAttendance(trx, userId, params.id, body.status, clock.now()));
       return readShow(pool, userId, params.id);
     },
   );

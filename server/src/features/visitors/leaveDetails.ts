@@ -9,6 +9,7 @@ import {
 } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { inTransaction } from '../../db/statements';
 import { Refusal } from '../../http/errors';
 import { spend } from '../../http/rateLimit';
 import { digest, randomCode } from '../../secrets';
@@ -118,9 +119,9 @@ export async function leaveDetails(
   input: VisitorInput,
   sighting?: Sighting,
 ) {
-  const id = await services.db
-    .transaction()
-    .execute((trx) => record(trx, owner.id, input, sighting, services.clock.now()));
+  const id = await inTransaction(services.db, (trx) =>
+    record(trx, owner.id, input, sighting, services.clock.now()),
+  );
   await publishVisitor(services, owner.id, id);
   await publishClaim(services, id);
   return { mailFailed: !(await mailOnce(services, id, owner, input.visitorEmail)) };

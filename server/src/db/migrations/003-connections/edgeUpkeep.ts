@@ -59,8 +59,17 @@ begin
 end $$;
 
 create function follow_favourites() returns trigger language plpgsql as $$
+declare
+  changed text[] := array(
+    select key from unnest(old.artist_keys || new.artist_keys) key
+    where (key = any(old.artist_keys)) <> (key = any(new.artist_keys)));
 begin
-  perform recount_shared_artists(array(select connection_id from edges where member_id = new.id));
+  -- Every connection is held, so that the next statement sees a favourite that its other side has just added.
+  perform from connections where id = any(array(select connection_id from edges where member_id = new.id))
+  order by id for no key update;
+  perform recount_shared_artists(array(
+    select connection_id from edges
+    where member_id = new.id and (select artist_keys from users where id = peer_id) && changed));
   return null;
 end $$;
 create trigger follow_favourites after update of artist_keys on users

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { prepared } from '../src/db/prepared';
+import { inTransaction } from '../src/db/statements';
+import { ok } from './support/client';
+import { serverForSuite } from './support/suite';
+
+const server = await serverForSuite({ LOG_LEVEL: 'silent' });
+const run = (text) => sql.raw(text).execute(server.db);
+const valueOf = async (text) => Object.values((await run(text)).rows[0])[0];
+
+/** Makes the first write to a table fail after it has been applied. A sequence counts tries, since no rollback undoes it. */
+async function failOnce(table, condition) {
+  const name = `fail_${randomUUID().slice(0, 8)}`;
+  await run(`create sequence ${name};
+    create function ${name}() returns trigger language plpgsql
+      as $$ begin if nextval('${name}') = 1 then raise ${condition}; end if; return null; end $$;
+    create trigger ${name} after insert or update on ${table} execute function ${name}()`);
+  return () => valueOf(`select last_value::integer from ${name}`);
+}
+
+test('a request that loses a deadlock succeeds, and is saved once', async () => {
+  const fan = await server.signUp();
+  const tries = await failOnce('posts', 'deadlock_detected');
+  await ok(fan.post('/posts', { kind: 'text', body: 'Doors' }));
+  expect((await ok(fan.get('/me/posts'))).items).toHaveLength(1);
+  expect(await tries()).toBe(2);
+});
+
+test.each([
+  ['built', (table) => sql`insert into ${sql.id(table)} values (${1})`.execute(server.db)],
+  ['fixed', (table) => prepared(table, `insert into ${table} values ($1)`)(server.services.pool, 1)],
+])('a lone %s statement runs again after a deadlock, and after nothing else', async (kind, insertInto) => {
+  await run(`create table ${kind}_locked (n integer); create table ${kind}_cut (n integer)`);
+  await failOnce(`${kind}_locked`, 'deadlock_detected');
+  await insertInto(`${kind}_locked`);
+  expect(await valueOf(`select count(*)::integer from ${kind}_locked`)).toBe(1);
+
+  const tries = await failOnce(`${kind}_cut`, 'connection_failure');
+  await expect(insertInto(`${kind}_cut`)).rejects.toMatchObject({ code: '08006' });
+  expect(await tries()).toBe(1);
+});
+
+test('two transactions that lock in opposite orders both finish', async () => {
+  await run('create table tallies (id integer, total integer); insert into tallies values (1, 0), (2, 0)');
+  const add = (trx, id) => sql`update tallies set total = total + 1 where id = ${id}`.execute(trx);
+  let holding = 0;
+  let bothHold;
+  const ready = new Promise((resolve) => (bothHold = resolve));
+  const addBoth = (first, second) =>
+    inTransaction(server.db, async (trx) => {
+      await add(trx, first);
+      // The embedded database takes them in turn, so there the first must not wait for the second.
+      if (++holding === 2 || server.services.embedded) bothHold();
+      await ready;
+      await add(trx, second);
+    });
+
+  await Promise.all([addBoth(1, 2), addBoth(2, 1)]);
+  expect(await valueOf('select array_agg(total) from tallies')).toEqual([2, 2]);
+  expect(holding).toBeGreaterThanOrEqual(server.services.embedded ? 2 : 3);
+});
+
+test('a query is planned once, and outlives a migration that changes its columns', async () => {
+  await run('create table widening (n integer); insert into widening values (1)');
+  const read = async (db) => (await sql`select * from widening where n = ${1}`.execute(db)).rows;
+  await server.db.connection().execute(async (db) => {
+    await read(db);
+    await read(db);
+    const { rows } = await sql`select (generic_plans + custom_plans)::integer as runs
+      from pg_prepared_statements where statement like '%from widening%'`.execute(db);
+    expect(rows).toEqual([{ runs: 2 }]);
+    await sql`alter table widening add column m integer`.execute(db);
+    expect(await read(db)).toEqual([{ n: 1, m: null }]);
+  });
+});

@@ -63,6 +63,10 @@ const TASKS = {
     await build();
     await run('tsx e2e/screenshots.ts');
   },
+  async gallery() {
+    await buildWeb();
+    await run(`tsx e2e/gallery/main.ts ${args.join(' ')}`);
+  },
   async test() {
     await build();
     if (!findChrome()) await run('playwright install chromium');

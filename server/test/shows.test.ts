@@ -46,6 +46,17 @@ test('a different show needs a different start or stage', async () => {
   expect((await ben.post('/shows', { ...input, startsAt: '2031-05-01T21:00' })).status).toBe(201);
 });
 
+test('moving a show that was declared different asks only about shows that it newly comes near', async () => {
+  const input = await draft();
+  await ok(ana.post('/shows', input));
+  const late = await ok(ana.post('/shows', { ...input, startsAt: '2031-05-01T23:45' }));
+  const { id } = await ok(ben.post('/shows', { ...input, startsAt: '2031-05-01T21:00', distinct: true }));
+  const move = (clock) => ben.patch(`/shows/${id}`, { startsAt: `2031-05-01T${clock}` });
+  expect((await move('21:15')).status).toBe(200);
+  expect(await move('20:00')).toMatchObject({ status: 409, body: { canBeDistinct: false } });
+  expect(await move('21:50')).toMatchObject({ status: 409, body: { existing: { id: late.id } } });
+});
+
 test('a venue of the same name within 200 m is offered, also under a race', async () => {
   const input = { name: 'Café Oto', lat: 52.5, lng: 13.4, cityId: CITIES.berlin };
   const replies = await tenTimes((_, index) => ana.post('/places', { ...input, lat: 52.5 + index / 10_000 }));

@@ -21,12 +21,14 @@ async function findObstacle(
   trx: Db,
   show: ShowColumns,
   distinct = false,
-  ownId?: string,
+  stored?: StoredShow,
 ): Promise<Duplicate | undefined> {
-  const duplicates = (await findDuplicates(trx, show)).filter(({ id }) => id !== ownId);
+  const duplicates = (await findDuplicates(trx, show)).filter(({ id }) => id !== stored?.id);
+  // Shows that already stand side by side were declared different when the later one was saved.
+  const settled = new Set(stored && (await findDuplicates(trx, stored)).map(({ id }) => id));
   // A cancelled show is offered too, but cannot keep the real one out.
   const twin = duplicates.find((other) => !other.cancelled && sameSlot(other, show));
-  const obstacle = twin ?? (distinct ? undefined : duplicates[0]);
+  const obstacle = twin ?? (distinct ? undefined : duplicates.find(({ id }) => !settled.has(id)));
   return obstacle && { duplicateOf: obstacle.id, canBeDistinct: !twin };
 }
 
@@ -125,9 +127,7 @@ export async function editShow(
 
   const shared = await othersRelyOn(trx, showId, userId);
   if (shared) refuseDifferentShow(stored, wanted, now);
-  const { artist_key, venue_id, starts_at } = wanted;
-  const distinct = changes.distinct || !differs(stored, { artist_key, venue_id, starts_at });
-  const obstacle = !wanted.cancelled && (await findObstacle(trx, wanted, distinct, showId));
+  const obstacle = !wanted.cancelled && (await findObstacle(trx, wanted, changes.distinct, stored));
   if (obstacle) return obstacle;
 
   const moved_from = shared ? (stored.moved_from ?? stored.starts_at) : null;

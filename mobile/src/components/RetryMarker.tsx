@@ -9,24 +9,28 @@ export function RetryMarker({ item, name }: { item: Queued; name: string }) {
   const colour = item.refusal ? 'danger' : 'warning';
   return (
     <Inline wrap gap="xs">
-      <Icon name="alert-circle" size={16} colour={colour} />
-      <Text variant="smallLabel" colour={colour}>
-        {item.refusal ? `Not sent. ${item.refusal.message}` : 'Not sent yet'}
-      </Text>
-      <Button
-        title="Retry"
-        label={`Retry ${name}`}
-        look="bare"
-        size="small"
-        onPress={() => dispatch(writeRetried(item.id))}
-      />
-      <Button
-        title="Delete"
-        label={`Delete ${name}`}
-        look="bareDestructive"
-        size="small"
-        onPress={() => dispatch(writeDiscarded(item.id))}
-      />
+      <Inline gap="xs" style={{ maxWidth: '100%' }}>
+        <Icon name="alert-circle" size={16} colour={colour} />
+        <Text variant="smallLabel" colour={colour}>
+          {item.refusal ? `Not sent. ${item.refusal.message}` : 'Not sent yet'}
+        </Text>
+      </Inline>
+      <Inline wrap gap="xs" style={{ maxWidth: '100%' }}>
+        <Button
+          title="Retry"
+          label={`Retry ${name}`}
+          look="bare"
+          size="small"
+          onPress={() => dispatch(writeRetried(item.id))}
+        />
+        <Button
+          title="Delete"
+          label={`Delete ${name}`}
+          look="bareDestructive"
+          size="small"
+          onPress={() => dispatch(writeDiscarded(item.id))}
+        />
+      </Inline>{' '}
     </Inline>
   );
 }

@@ -15,7 +15,8 @@ export type StackParams = {
 
   Tag: undefined;
 
-  Connection: { id: string };
+  /** `justMet` opens it on the celebration. */
+  Connection: { id: string; justMet?: boolean };
   PastShow: undefined;
 
   Show: { id: string };

@@ -3,11 +3,18 @@ import { Avatar, Button, EmptyState, PagedList, Row, Screen } from '../component
 import { asFailure } from '../services/http';
 import { toast } from '../services/toasts';
 import { itemsOf } from '../store/api';
+import { partingWrite } from '../store/features/parting';
 import { settingsApi } from '../store/features/settings';
+import { useAppSelector } from '../store/hooks';
 
 export function BlockedScreen({ onBack }: { onBack(): void }) {
   const query = settingsApi.useBlockedInfiniteQuery();
   const [unblock, { isLoading, originalArgs }] = settingsApi.useUnblockMutation();
+  const blocked = itemsOf(query.currentData);
+  const queued = useAppSelector(partingWrite.selectQueued)
+    .filter(({ payload, refusal }) => payload.action === 'block' && !refusal)
+    .map(({ payload }) => payload.person)
+    .filter(({ id }) => !blocked.some(({ person }) => person.id === id));
 
   async function letBack({ id, displayName }: Person) {
     const { error } = await unblock(id);
@@ -25,7 +32,19 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
     >
       <PagedList
         query={query}
-        data={itemsOf(query.currentData)}
+        data={blocked}
+        ListHeaderComponent={
+          <>
+            {queued.map(({ id, displayName }) => (
+              <Row
+                key={id}
+                title={displayName}
+                details={['Hidden on this phone. The block is sent when you have signal.']}
+                leading={<Avatar person={{ displayName, photoUrl: null }} />}
+              />
+            ))}
+          </>
+        }
         keyExtractor={({ person }) => person.id}
         renderItem={({ item: { person } }) => (
           <Row
@@ -44,7 +63,11 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
             }
           />
         )}
-        empty={<EmptyState icon="shield-checkmark-outline" message="You haven't blocked anyone." />}
+        empty={
+          queued.length ? null : (
+            <EmptyState icon="shield-checkmark-outline" message="You haven't blocked anyone." />
+          )
+        }
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
 /** Your code, the way to scan theirs, and whatever is unfinished between the two. */
 import { useEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MissedScans } from '../components/connect/MissedScans';
 import { MyCode } from '../components/connect/MyCode';
 import { Notices } from '../components/connect/Notices';
 import { PasteSheet } from '../components/connect/PasteSheet';
-import { ScanQueue } from '../components/connect/ScanQueue';
+import { ScanBackAdvice, ScanQueue } from '../components/connect/ScanQueue';
 import { TagStatus } from '../components/tag/TagStatus';
 import { Button, Inline, Loaded, Screen, Skeleton, Text } from '../components/ui';
 import { useCameraAccess } from '../hooks/useCameraAccess';
@@ -17,12 +17,16 @@ import { openCameraSettings } from '../services/adapters/cameraSettings';
 import { shareLink } from '../services/adapters/sharing';
 import { connectApi, scanWrite } from '../store/features/connect';
 import { useAppSelector } from '../store/hooks';
+import { space } from '../theme';
+
+/** On a phone less tall than this, notices and queued scans take a line each. */
+const ROOMY_HEIGHT = 720;
 
 interface ConnectScreenProps {
   focused: boolean;
   onScan(): void;
   onOpenTag(): void;
-  onOpenConnection(id: string): void;
+  onOpenConnection(id: string, justMet?: boolean): void;
 }
 
 export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: ConnectScreenProps) {
@@ -42,6 +46,12 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
     if (noticeId || scanId) body.current?.scrollTo({ y: 0, animated: false });
   }, [noticeId, scanId]);
 
+  // Your code takes the height that they leave.
+  const short = useWindowDimensions().height < ROOMY_HEIGHT;
+  const [inView, setInView] = useState(Infinity);
+  const [taken, setTaken] = useState(0);
+  const room = inView - taken - space.sm;
+
   const footer = (
     <>
       {camera === 'denied' && (
@@ -52,41 +62,68 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
           <Button title="Open Settings" look="bare" size="small" onPress={openCameraSettings} />
         </Inline>
       )}
-      <Button title="Scan" icon="scan" size="large" disabled={camera === 'denied'} onPress={onScan} />
+      <Button
+        title="Scan"
+        icon="scan"
+        size={short ? 'medium' : 'large'}
+        disabled={camera === 'denied'}
+        onPress={onScan}
+      />
     </>
   );
 
   return (
-    <Screen title="Connect" footer={footer} scrollRef={body}>
-      <Notices onOpenConnection={onOpenConnection} />
-      <ScanQueue />
-      <Loaded query={{ ...keyQuery, currentData: code }} skeleton={<Skeleton count={1} height={356} />}>
-        {(link) => <MyCode link={link} showing={showing} />}
-      </Loaded>
-      <MissedScans onOpenConnection={onOpenConnection} />
-      <Inline wrap>
-        <Button
-          title="Share My Link"
-          icon="share-outline"
-          look="outlined"
-          size="small"
-          style={styles.half}
-          disabled={!code}
-          onPress={() => code && shareLink(code)}
-        />
-        <Button
-          title="Paste a Link"
-          icon="clipboard-outline"
-          look="outlined"
-          size="small"
-          style={styles.half}
-          onPress={() => setPasting(true)}
-        />
-      </Inline>
-      <TagStatus onOpen={onOpenTag} />
+    <Screen title="Connect" footer={footer} scroll={false}>
+      <ScrollView
+        ref={body}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setInView(layout.height)}
+      >
+        <View>
+          <View
+            style={[styles.news, Boolean(noticeId ?? scanId) && styles.apart]}
+            onLayout={({ nativeEvent: { layout } }) => setTaken(layout.height)}
+          >
+            <Notices folded={short} onOpenConnection={onOpenConnection} />
+            <ScanQueue brief={short || Boolean(noticeId)} />
+          </View>
+          <Loaded query={{ ...keyQuery, currentData: code }} skeleton={<Skeleton count={1} height={356} />}>
+            {(link) => <MyCode link={link} showing={showing} room={room} />}
+          </Loaded>
+        </View>
+        <ScanBackAdvice />
+        <MissedScans onConnected={(id) => onOpenConnection(id, true)} />
+        <Inline wrap>
+          <Button
+            title="Share My Link"
+            icon="share-outline"
+            look="outlined"
+            size="small"
+            style={styles.half}
+            disabled={!code}
+            onPress={() => code && shareLink(code)}
+          />
+          <Button
+            title="Paste a Link"
+            icon="clipboard-outline"
+            look="outlined"
+            size="small"
+            style={styles.half}
+            onPress={() => setPasting(true)}
+          />
+        </Inline>
+        <TagStatus onOpen={onOpenTag} />
+      </ScrollView>
       <PasteSheet visible={pasting} onClose={() => setPasting(false)} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ centred: { justifyContent: 'center' }, half: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  news: { gap: 8 },
+  apart: { paddingBottom: space.sm },
+  centred: { justifyContent: 'center' },
+  half: { flexGrow: 1 },
+});

@@ -2,6 +2,7 @@
 import type { Connection, ConnectionRow } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Celebration } from '../components/connect/Celebration';
 import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
 import { Meetings } from '../components/people/Meetings';
 import { PartingSheet } from '../components/people/PartingSheet';
@@ -24,10 +25,12 @@ import { useHiddenPeople, usePeople } from '../hooks/usePeople';
 import { useUnread } from '../hooks/useUnread';
 import { asFailure } from '../services/http';
 import { peopleApi } from '../store/features/people';
+import { metBefore } from '../utils/meetings';
 import { counted } from '../utils/words';
 
 interface ConnectionScreenProps {
   id: string;
+  justMet?: boolean;
   onBack(): void;
   onMessage(): void;
   onPlanMeetup(personId: string): void;
@@ -48,6 +51,7 @@ const outlineOf = ({
 
 export function ConnectionScreen({
   id,
+  justMet,
   onBack,
   onMessage,
   onPlanMeetup,
@@ -85,6 +89,13 @@ export function ConnectionScreen({
   const close = () => setSheet(undefined);
   return (
     <Screen title="Connection" onBack={onBack} busy={query.isFetching}>
+      {justMet && detail && (
+        <Celebration
+          large
+          connection={detail}
+          headline={metBefore(detail.meetings) ? 'You met again.' : "You're connected."}
+        />
+      )}
       <ProfileCard profile={person} />
       <Inline wrap>
         <Button

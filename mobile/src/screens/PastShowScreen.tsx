@@ -1,7 +1,8 @@
 /** Finds a show that has started, to mark it as attended. */
-import type { Show } from '@music-social/core';
+import type { City, Show } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CityPicker } from '../components/shows/CityPicker';
 import {
   Badge,
   Button,
@@ -23,9 +24,11 @@ import { space } from '../theme';
 import { dayLabel } from '../utils/placeTime';
 import { dotted } from '../utils/words';
 
-export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddShow(): void }) {
+export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddShow(city: City): void }) {
   const dispatch = useAppDispatch();
-  const { city } = useMe();
+  const home = useMe().city;
+  const [trip, setTrip] = useState<City>();
+  const city = trip ?? home;
   const [text, setText] = useState('');
   const q = useDebounced(text.trim()) || undefined;
   const query = showsApi.useShowsInfiniteQuery({ city: city.id, q, past: true });
@@ -43,19 +46,25 @@ export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddS
   return (
     <Screen
       title="Add a past show"
-      subtitle={`Which one did you go to in ${city.name}?`}
+      subtitle="Which one did you go to?"
       onClose={onClose}
       scroll={false}
-      footer={<Button title="Add a Missing Show" look="outlined" onPress={onAddShow} />}
+      footer={<Button title="Add a Missing Show" look="outlined" onPress={() => onAddShow(city)} />}
     >
       <Column style={styles.search}>
+        <CityPicker city={city} onChange={setTrip} />
         <SearchField label="Search by artist or venue" value={text} onChangeText={setText} maxLength={100} />
       </Column>
       <PagedList
         query={query}
         data={shows}
         keyExtractor={({ id }) => id}
-        empty={<EmptyState icon="search" message="No past shows found. Add yours below, in any city." />}
+        empty={
+          <EmptyState
+            icon="search"
+            message={`No past shows found in ${city.name}. Try another city, or add yours below.`}
+          />
+        }
         renderItem={({ item: show }) => {
           const went = show.myStatus === 'attended';
           const where = dotted(show.venueName, dayLabel(show.startsAt));
@@ -82,4 +91,4 @@ export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddS
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.gutter, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.gutter, paddingBottom: space.sm } });

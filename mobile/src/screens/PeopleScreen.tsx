@@ -10,7 +10,7 @@ import { space } from '../theme';
 import { counted } from '../utils/words';
 
 interface PeopleScreenProps {
-  onOpen(connectionId: string): void;
+  onOpen(connectionId: string, justMet?: boolean): void;
   onOpenChat(connectionId: string): void;
   onConnect(): void;
 }
@@ -22,7 +22,7 @@ export function PeopleScreen({ onOpen, onOpenChat, onConnect }: PeopleScreenProp
 
   const header = (
     <Column gap="md" style={styles.header}>
-      {!search && <Claims onConnected={onOpen} />}
+      {!search && <Claims onConnected={(id) => onOpen(id, true)} />}
       <WaitingVisitors search={search} />
       {!search && <ClosedChats onOpen={onOpenChat} />}
       {people.length > 0 && (

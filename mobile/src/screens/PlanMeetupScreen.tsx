@@ -11,7 +11,7 @@ import { useNow } from '../hooks/useNow';
 import { showsApi } from '../store/features/shows';
 import { around, spotsApi } from '../store/features/spots';
 import { useMe } from '../store/hooks';
-import { suggestedTimes } from '../utils/meetupTimes';
+import { meetupAt, suggestedTimes } from '../utils/meetupTimes';
 
 interface Ways {
   onSaved(id: string): void;
@@ -42,17 +42,13 @@ export function PlanMeetupScreen({
   if (showId && !show) return <Waiting title={title} query={showQuery} onClose={ways.onClose} />;
   if (homeClock.isLoading) return <Waiting title={title} query={homeClock} onClose={ways.onClose} />;
 
-  const localTime = show?.startsAt ?? homeClock.data?.now;
-  const wallClock = localTime ? venueNow(localTime, now) : format(now, "yyyy-MM-dd'T'HH:mm");
+  const homeTime = homeClock.data?.now;
+  const wallClock = homeTime ? venueNow(homeTime, now) : format(now, "yyyy-MM-dd'T'HH:mm");
   const draft = {
     id,
-    showId,
     title: '',
-    lat: show?.lat,
-    lng: show?.lng,
-    placeLabel: show?.venueName ?? '',
     inviteeIds: personId ? [personId] : [],
-    ...suggestedTimes(wallClock, show?.startsAt),
+    ...(show ? meetupAt(show, now) : { placeLabel: '', ...suggestedTimes(wallClock) }),
   };
   return <MeetupForm title={title} draft={draft} show={show} {...ways} />;
 }

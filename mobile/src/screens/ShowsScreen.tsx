@@ -1,20 +1,17 @@
 import type { City } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CitySheet } from '../components/CitySheet';
 import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
+import { CityPicker } from '../components/shows/CityPicker';
 import { DidYouGo } from '../components/shows/DidYouGo';
 import { ShowCard } from '../components/shows/ShowCard';
 import { ShowFilterBar } from '../components/shows/ShowFilterBar';
 import {
-  Button,
   Column,
   EmptyState,
   FloatingAction,
-  Icon,
   Inline,
   PagedList,
-  Press,
   Screen,
   SearchField,
   Skeleton,
@@ -51,7 +48,6 @@ export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreen
   const home = useMe().city;
   const now = useNow();
   const [trip, setTrip] = useState<City>();
-  const [choosingCity, setChoosingCity] = useState(false);
   const [filters, setFilters] = useState<ShowFilters>({});
   const [text, setText] = useState('');
   const q = useDebounced(text.trim()) || undefined;
@@ -66,21 +62,7 @@ export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreen
 
   const header = (
     <Column>
-      <Inline wrap style={styles.cities}>
-        <Press label={`City: ${city.name}`} onPress={() => setChoosingCity(true)} style={styles.city}>
-          <Icon name="location" colour="accent" />
-          <Text variant="subheading">{city.name}</Text>
-          <Icon name="chevron-down" size={16} />
-        </Press>
-        {city.id !== home.id && (
-          <Button
-            title={`Back to ${home.name}`}
-            look="bare"
-            size="small"
-            onPress={() => setTrip(undefined)}
-          />
-        )}
-      </Inline>
+      <CityPicker city={city} onChange={setTrip} />
       <SearchField label="Search artists and venues" maxLength={100} value={text} onChangeText={setText} />
       <ShowFilterBar filters={filters} onChange={setFilters} />
       {!narrowed && <DidYouGo now={now} />}
@@ -126,18 +108,10 @@ export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreen
         empty={empty}
       />
       <FloatingAction icon="add" label="Add show" onPress={() => onAddShow(city)} />
-      <CitySheet
-        visible={choosingCity}
-        title="Browse a city"
-        onChoose={setTrip}
-        onClose={() => setChoosingCity(false)}
-      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  cities: { justifyContent: 'space-between', rowGap: 0 },
-  city: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   heading: { alignItems: 'baseline', rowGap: 0, paddingTop: 14, paddingBottom: space.sm },
 });

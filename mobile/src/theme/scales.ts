@@ -4,6 +4,9 @@ export const space = { xs: 4, sm: 10, md: 18, lg: 28, xl: 40, xxl: 56, gutter: 2
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 
+/** Stage lights, for posters and confetti. Never behind or in text. */
+export const POSTER_LIGHTS = ['#00E5FF', '#FFC53D', '#FF8FB1', '#9BF06B', '#FF9356'] as const;
+
 export const FONTS = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

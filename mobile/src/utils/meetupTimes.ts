@@ -5,8 +5,10 @@ import {
   NIGHT_ENDS_AT_HOUR,
   placeTime,
   shiftDate,
+  type Show,
   venueClock,
   venueDate,
+  venueNow,
 } from '@music-social/core';
 
 const QUARTER = 15 * MINUTE;
@@ -31,6 +33,15 @@ export function suggestedTimes(now: string, showStart?: string) {
   const start = Math.max(soonest, showStart ? read(showStart) - BEFORE_THE_SHOW : 0);
   return { startsAt: write(start), endsAt: write(start + HOUR) };
 }
+
+/** What a meetup at a show starts from. */
+export const meetupAt = ({ id, lat, lng, venueName, startsAt }: Show, now: number) => ({
+  showId: id,
+  lat,
+  lng,
+  placeLabel: venueName,
+  ...suggestedTimes(venueNow(startsAt, now), startsAt),
+});
 
 /** Dates an end by its clock: after an evening start, 00:30 is the next morning. */
 export function endOnSameNight(start: string, end: string): string {

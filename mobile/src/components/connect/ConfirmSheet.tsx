@@ -3,14 +3,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { connectionNote, type Person, type Show } from '@music-social/core';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useDefaultShow } from '../../hooks/useDefaultShow';
 import { linkHoldChanged } from '../../store/device';
 import { scanWrite } from '../../store/features/connect';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useMe } from '../../store/hooks';
 import { writeDiscarded } from '../../store/outbox/slice';
 import type { PersonLink } from '../../utils/linkStanding';
-import { Avatar, Button, Column, ErrorText, FormField, Inline, Sheet, showRefusal, Text } from '../ui';
+import { Button, Column, ErrorText, FormField, Sheet, showRefusal, Text } from '../ui';
+import { Meeting } from './Meeting';
 import { MeetingShowField } from './MeetingShowField';
 
 const NoteForm = z.object({ note: connectionNote });
@@ -27,6 +29,7 @@ interface ConfirmSheetProps {
 
 export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQueued }: ConfirmSheetProps) {
   const dispatch = useAppDispatch();
+  const me = useMe();
   const suggested = useDefaultShow();
   const [chosen, setChosen] = useState<Show | null>();
   const [leaving, setLeaving] = useState(false);
@@ -71,19 +74,22 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
 
   return (
     <Sheet visible={visible} title="Save this connection" onClose={close} footer={footer}>
-      <Inline gap="md">
-        <Avatar
-          person={owner ?? { displayName: link.kind === 'tag' ? '?' : link.handle, photoUrl: null }}
+      <Column>
+        <Meeting
+          me={me}
+          them={owner ?? { displayName: link.kind === 'tag' ? '?' : link.handle, photoUrl: null }}
           size={64}
-          square
+          connected={false}
         />
-        <Column gap="xs" grow>
-          <Text variant="heading">{owner || link.kind === 'profile' ? name : "Someone's tag"}</Text>
-          <Text variant="smallLabel" colour="secondary">
+        <View>
+          <Text variant="heading" centred>
+            {owner || link.kind === 'profile' ? name : "Someone's tag"}
+          </Text>
+          <Text variant="small" colour="secondary" centred>
             {owner ? `@${owner.handle}` : 'Their name and photo come with signal.'}
           </Text>
-        </Column>
-      </Inline>
+        </View>
+      </Column>
       <MeetingShowField show={show} onChange={setChosen} />
       <FormField
         control={form.control}
@@ -92,6 +98,7 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
         placeholder="Green jacket, knew every word"
         hint="Optional. Only you see it."
         multiline
+        style={{ minHeight: 64 }}
       />
     </Sheet>
   );

@@ -25,11 +25,12 @@ interface LinkSheetProps {
   link: PersonLink;
   onClose(): void;
   onConnected(connectionId: string): void;
+  onView(connectionId: string): void;
   onQueued(): void;
 }
 
 export function LinkSheet(props: LinkSheetProps) {
-  const { visible, link, onClose, onConnected } = props;
+  const { visible, link, onClose, onView } = props;
   const me = useMe();
   // Judged once: a code that expires while you type is still sent, and becomes a missed scan.
   const [openedAt] = useState(Date.now);
@@ -48,7 +49,7 @@ export function LinkSheet(props: LinkSheetProps) {
 
   const { title, advice } = REASONS[standing];
   const footer = known ? (
-    <Button title="View Connection" onPress={() => onConnected(known.id)} />
+    <Button title="View Connection" onPress={() => onView(known.id)} />
   ) : (
     <Button title="Done" onPress={onClose} />
   );

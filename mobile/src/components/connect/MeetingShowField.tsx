@@ -1,6 +1,7 @@
 import type { Show } from '@music-social/core';
 import { useState } from 'react';
 import { dotted } from '../../utils/words';
+import { ShowThumb } from '../shows/ShowArt';
 import { ShowChooser } from '../shows/ShowChooser';
 import { Card, Column, Icon, Inline, Text } from '../ui';
 
@@ -33,10 +34,10 @@ export function MeetingShowField({
           tone={show ? 'accentTint' : 'card'}
           label={`Change show: ${chosen}`}
           onPress={() => setChoosing(true)}
-          style={{ padding: 14 }}
+          style={{ paddingVertical: show ? 10 : 14, paddingLeft: show ? 10 : 16, paddingRight: 16 }}
         >
           <Inline>
-            <Icon name="musical-notes" colour={show ? 'accent' : 'muted'} />
+            {show ? <ShowThumb artist={show.artist} /> : <Icon name="musical-notes" colour="muted" />}
             <Column grow style={{ gap: 0 }}>
               <Text variant="label">{show?.artist ?? 'No show'}</Text>
               {show && (
@@ -46,7 +47,7 @@ export function MeetingShowField({
               )}
             </Column>
             <Text variant="smallLabel" colour="accent">
-              Change
+              {show ? 'Change' : 'Choose'}
             </Text>
           </Inline>
         </Card>

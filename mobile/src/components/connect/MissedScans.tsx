@@ -8,10 +8,10 @@ import { dotted } from '../../utils/words';
 import { Avatar, Button, Card, Column, Inline, Section, Text } from '../ui';
 
 interface Opens {
-  onOpenConnection(id: string): void;
+  onConnected(connectionId: string): void;
 }
 
-function MissedScanCard({ scan, onOpenConnection }: Opens & { scan: MissedScan }) {
+function MissedScanCard({ scan, onConnected }: Opens & { scan: MissedScan }) {
   const dispatch = useAppDispatch();
   const name = scan.person.displayName;
   const choice = { scanId: scan.id, name };
@@ -21,7 +21,7 @@ function MissedScanCard({ scan, onOpenConnection }: Opens & { scan: MissedScan }
 
   async function connect() {
     const result = await dispatch(connectMissedScan.submit(choice));
-    if (result.state === 'sent') onOpenConnection(result.reply.id);
+    if (result.state === 'sent') onConnected(result.reply.id);
   }
 
   return (
@@ -65,7 +65,7 @@ function MissedScanCard({ scan, onOpenConnection }: Opens & { scan: MissedScan }
   );
 }
 
-export function MissedScans({ onOpenConnection }: Opens) {
+export function MissedScans({ onConnected }: Opens) {
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = connectApi.useMissedScansInfiniteQuery();
   const dismissed = useAppSelector(dismissMissedScan.selectQueued).map(({ payload }) => payload.scanId);
   const hidden = useHiddenPeople();
@@ -74,7 +74,7 @@ export function MissedScans({ onOpenConnection }: Opens) {
   return (
     <Section title="Missed scans">
       {scans.map((scan) => (
-        <MissedScanCard key={scan.id} scan={scan} onOpenConnection={onOpenConnection} />
+        <MissedScanCard key={scan.id} scan={scan} onConnected={onConnected} />
       ))}
       {hasNextPage && (
         <Button title="Show More" look="bare" busy={isFetchingNextPage} onPress={fetchNextPage} />

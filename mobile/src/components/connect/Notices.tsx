@@ -1,5 +1,5 @@
 /** Tells you who has just scanned you. It is no sheet, so your code stays in view for the rest of a group. */
-import { type Connection, HOUR } from '@music-social/core';
+import type { Connection } from '@music-social/core';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useNotices } from '../../hooks/useNotices';
@@ -7,100 +7,102 @@ import { toast } from '../../services/toasts';
 import { seeNotice } from '../../store/features/notices';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { space, useTheme } from '../../theme';
+import { metBefore } from '../../utils/meetings';
 import { counted, dotted } from '../../utils/words';
 import { PartingSheet } from '../people/PartingSheet';
 import { AvatarStack, Button, Card, Column, Entrance, Icon, IconButton, Inline, Press, Text } from '../ui';
-import { Meeting } from './Meeting';
+import { Celebration } from './Celebration';
 
-const NAMED_ARTISTS = 3;
-const ONE_NIGHT = 12 * HOUR;
-
-function sharedTaste(artists: string[]): string | undefined {
-  if (!artists.length) return undefined;
-  const names = artists.slice(0, NAMED_ARTISTS);
-  const last = artists.length > names.length ? `${artists.length - names.length} more` : names.pop();
-  return `You share ${names.length ? `${names.join(', ')} and ` : ''}${last}`;
-}
-
-/** Two people who scan each other make two meetings, but have met only once. */
-function headlineOf({ person: { displayName }, meetings }: Connection): string {
-  const times = meetings.map(({ metAt }) => Date.parse(metAt));
-  const metBefore = Math.max(...times) - Math.min(...times) > ONE_NIGHT;
-  return metBefore ? `You met ${displayName} again` : `${displayName} connected with you`;
-}
+const headlineOf = ({ person: { displayName }, meetings }: Connection) =>
+  metBefore(meetings) ? `You met ${displayName} again` : `${displayName} connected with you`;
 
 interface NoticeProps {
   connection: Connection;
   others: number;
+  folded: boolean;
   onOpen(id: string): void;
   onPart(action: 'remove' | 'block'): void;
 }
 
-function Notice({ connection, others, onOpen, onPart }: NoticeProps) {
+function Notice({ connection, others, folded, onOpen, onPart }: NoticeProps) {
   const dispatch = useAppDispatch();
   const me = useMe();
-  const { id, person, sharedArtists, shows, meetings } = connection;
+  const [unfolded, setUnfolded] = useState(false);
+  const { id, person } = connection;
   const name = person.displayName;
   const headline = headlineOf(connection);
-  const show = shows.find((known) => known.id === meetings[0]?.showId);
-  const taste = sharedTaste(sharedArtists);
-  const context = dotted(show && `At ${show.artist}`, others > 0 && `${others} more after this`);
   const see = () => void dispatch(seeNotice.submit({ connectionId: id, name }));
   useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline]);
+  const gotIt = <IconButton icon="close" label="Got it" colour="secondary" onPress={see} />;
+
+  if (folded && !unfolded) {
+    return (
+      <Entrance>
+        <Card tone="accentTint" style={styles.folded}>
+          <Press
+            label={headline}
+            aria-expanded={false}
+            onPress={() => setUnfolded(true)}
+            style={styles.summary}
+          >
+            <AvatarStack people={[me, person]} ring="accentTint" />
+            <Column grow>
+              <Text variant="smallLabel" role="alert">
+                {dotted(headline, others > 0 && `${others} more`)}
+              </Text>
+            </Column>
+            <Icon name="chevron-down" size={16} colour="accent" />
+          </Press>
+          {gotIt}
+        </Card>
+      </Entrance>
+    );
+  }
   return (
-    <Entrance>
-      <Card featured tone="accentTint" style={styles.card}>
-        <Meeting from={person} to={me} />
-        <Column gap="xs">
-          <Text variant="subheading" role="alert" centred>
-            {headline}
-          </Text>
-          {taste && (
-            <Text variant="label" colour="accent" centred>
-              {taste}
-            </Text>
-          )}
-          {context ? (
-            <Text variant="small" colour="secondary" centred>
-              {context}
-            </Text>
-          ) : null}
-        </Column>
-        <Inline wrap gap="xs" style={styles.centred}>
-          <Button
-            title="View"
-            label={`View ${name}`}
-            size="small"
-            style={styles.view}
-            onPress={() => {
-              see();
-              onOpen(id);
-            }}
-          />
-          <Button
-            title="Remove"
-            label={`Remove ${name}`}
-            look="bare"
-            size="small"
-            onPress={() => onPart('remove')}
-          />
-          <Button
-            title="Block"
-            label={`Block ${name}`}
-            look="bare"
-            size="small"
-            onPress={() => onPart('block')}
-          />
-        </Inline>
-        <Column style={styles.corner}>
-          <IconButton icon="close" label="Got it" colour="secondary" onPress={see} />
-        </Column>
-      </Card>
-    </Entrance>
+    <Celebration connection={connection} headline={headline}>
+      <Inline wrap gap="xs" style={styles.centred}>
+        <Button
+          title="View"
+          label={`View ${name}`}
+          size="small"
+          style={styles.view}
+          onPress={() => {
+            see();
+            onOpen(id);
+          }}
+        />
+        <Button
+          title="Remove"
+          label={`Remove ${name}`}
+          look="bare"
+          size="small"
+          onPress={() => onPart('remove')}
+        />
+        <Button
+          title="Block"
+          label={`Block ${name}`}
+          look="bare"
+          size="small"
+          onPress={() => onPart('block')}
+        />
+      </Inline>
+      {others > 0 && (
+        <Text variant="small" colour="secondary" centred>
+          {others} more after this
+        </Text>
+      )}
+      <Column style={styles.corner}>{gotIt}</Column>
+    </Celebration>
   );
 }
 
-export function Notices({ onOpenConnection }: { onOpenConnection(id: string): void }) {
+interface NoticesProps {
+  /** One line, which a tap unfolds, where the whole notice would push your code out of view. */
+  folded: boolean;
+  onOpenConnection(id: string): void;
+}
+
+export function Notices({ folded, onOpenConnection }: NoticesProps) {
   const notices = useNotices();
   // Held apart from the list, which may change while the sheet is open.
   const [parting, setParting] = useState<{ connection: Connection; action?: 'remove' | 'block' }>();
@@ -114,6 +116,7 @@ export function Notices({ onOpenConnection }: { onOpenConnection(id: string): vo
           key={first.id}
           connection={first}
           others={notices.length - 1}
+          folded={folded}
           onOpen={onOpenConnection}
           onPart={(action) => setParting({ connection: first, action })}
         />
@@ -164,7 +167,15 @@ export function NoticeToasts({ covered }: { covered: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, paddingBottom: 14 },
+  folded: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: 0,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   centred: { justifyContent: 'center' },
   view: { minWidth: 96 },
   corner: { position: 'absolute', top: 0, right: 0 },

@@ -9,7 +9,7 @@ import type { PersonLink } from '../../utils/linkStanding';
 import { LinkSheet } from './LinkSheet';
 
 interface OpenedLinkProps {
-  onOpenConnection(id: string): void;
+  onOpenConnection(id: string, justMet: boolean): void;
   onOpenMeetup(slug: string): void;
   onOpenQueue(): void;
 }
@@ -45,7 +45,11 @@ export function OpenedLink({ onOpenConnection, onOpenMeetup, onOpenQueue }: Open
       onClose={close}
       onConnected={(id) => {
         close();
-        onOpenConnection(id);
+        onOpenConnection(id, true);
+      }}
+      onView={(id) => {
+        close();
+        onOpenConnection(id, false);
       }}
       onQueued={() => {
         close();

@@ -1,9 +1,11 @@
 /** Scans that have not reached the server, each with the time that its code has left. */
 import { MINUTE, readToken, SECOND } from '@music-social/core';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { type QueuedScan, scanWrite } from '../../store/features/connect';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type Queued, writeDiscarded } from '../../store/outbox/slice';
+import { space } from '../../theme';
 import { Badge, Button, Card, Column, Icon, Inline, Text } from '../ui';
 
 function Countdown({ until }: { until: Date }) {
@@ -15,13 +17,21 @@ function Countdown({ until }: { until: Date }) {
   );
 }
 
-function WaitingScan({ scan: { id, payload, refusal } }: { scan: Queued<QueuedScan> }) {
+function WaitingScan({
+  scan: { id, payload, refusal },
+  brief,
+}: {
+  scan: Queued<QueuedScan>;
+  brief: boolean;
+}) {
   const dispatch = useAppDispatch();
   const expiresAt = readToken(payload.input.token ?? '')?.expiresAt;
   return (
     <Column gap="xs">
-      <Inline wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="label">Connect with {payload.name}</Text>
+      <Inline wrap>
+        <Text variant={brief ? 'smallLabel' : 'label'} style={styles.words}>
+          Connect with {payload.name}
+        </Text>
         {refusal ? (
           <Button
             title="Delete"
@@ -31,7 +41,11 @@ function WaitingScan({ scan: { id, payload, refusal } }: { scan: Queued<QueuedSc
             onPress={() => dispatch(writeDiscarded(id))}
           />
         ) : (
-          expiresAt && <Countdown until={expiresAt} />
+          expiresAt && (
+            <View>
+              <Countdown until={expiresAt} />
+            </View>
+          )
         )}
       </Inline>
       {refusal && (
@@ -44,26 +58,41 @@ function WaitingScan({ scan: { id, payload, refusal } }: { scan: Queued<QueuedSc
   );
 }
 
-export function ScanQueue() {
+/** With `brief`, only the scans, so that your code stays in view below. */
+export function ScanQueue({ brief }: { brief: boolean }) {
   const scans = useAppSelector(scanWrite.selectQueued);
   if (!scans.length) return null;
   const waiting = scans.filter(({ refusal }) => !refusal);
   return (
-    <Card>
-      <Inline>
-        <Icon name="cloud-upload-outline" size={16} colour="warning" />
-        <Text variant="caption" colour="warning" role="heading">
-          {waiting.length ? 'Queued until you have signal' : 'Not sent'}
-        </Text>
-      </Inline>
-      {scans.map((scan) => (
-        <WaitingScan key={scan.id} scan={scan} />
-      ))}
-      {waiting.some(({ payload }) => payload.input.token) && (
-        <Text variant="small" colour="secondary">
-          Have them scan you too. Then you can still connect if time runs out.
-        </Text>
+    <Card style={brief ? styles.brief : styles.card}>
+      {!brief && (
+        <Inline>
+          <Icon name="cloud-upload-outline" size={16} colour="warning" />
+          <Text variant="caption" colour="warning" role="heading">
+            {waiting.length ? 'Queued until you have signal' : 'Not sent'}
+          </Text>
+        </Inline>
       )}
+      {scans.map((scan) => (
+        <WaitingScan key={scan.id} scan={scan} brief={brief} />
+      ))}
     </Card>
   );
 }
+
+/** Goes under your code while a scan that can expire is waiting. */
+export function ScanBackAdvice() {
+  const scans = useAppSelector(scanWrite.selectQueued);
+  if (!scans.some(({ payload, refusal }) => payload.input.token && !refusal)) return null;
+  return (
+    <Text variant="small" colour="secondary" centred>
+      Have them scan you too. Then you can still connect if time runs out.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  brief: { paddingVertical: 6, paddingHorizontal: space.sm },
+  words: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+});

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Meetup, meetupForm, type MeetupInput, type ShowDetail } from '@music-social/core';
+import { type Meetup, meetupForm, type MeetupInput, type Show, type ShowDetail } from '@music-social/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { useNextShows } from '../../hooks/useNextShows';
 import { useNow } from '../../hooks/useNow';
 import { usePeople } from '../../hooks/usePeople';
 import { buzz } from '../../services/adapters/haptics';
@@ -12,6 +13,7 @@ import { meetupsApi } from '../../store/features/meetups';
 import { around, spotsApi } from '../../store/features/spots';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { coordinatesLabel } from '../../utils/bearings';
+import { meetupAt } from '../../utils/meetupTimes';
 import { zoneLabel } from '../../utils/placeTime';
 import { SpotMap } from '../map/SpotMap';
 import { SpotPicker } from '../map/SpotPicker';
@@ -19,6 +21,7 @@ import type { Spot } from '../map/types';
 import { LeaveGuard } from '../LeaveGuard';
 import { Button, Column, ErrorText, FormField, Screen, Section, showRefusal } from '../ui';
 import { GuestChooser } from './GuestChooser';
+import { ShowOffer } from './ShowOffer';
 import { TimeFields } from './TimeFields';
 
 // Until the spot's zone is known, a start is past only if it is past everywhere. The server checks again.
@@ -64,6 +67,12 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
   // A label that we suggested follows the pin; one that a person wrote stays.
   const [ourLabel, setOurLabel] = useState(editing ? undefined : first.placeLabel);
 
+  const next = useNextShows(first.inviteeIds?.[0]);
+  // Held, so that a refreshed list cannot swap the show that was ticked.
+  const [ticked, setTicked] = useState<Show>();
+  const offered = ticked ?? next.together;
+  const venue = show ?? offered;
+
   const suggested = [
     ...usePeople().filter(({ person }) => first.inviteeIds?.includes(person.id)),
     ...(show?.connectionsGoing ?? []).map((person) => ({ person, reason: 'Going to this show' })),
@@ -77,6 +86,14 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
     form.setValue('lng', lng, changed);
     form.setValue('placeLabel', label, changed);
     setPicking(false);
+  }
+
+  function toggleShow(offer: Show) {
+    setTicked(ticked ? undefined : offer);
+    if (ticked) return form.setValue('showId', undefined, changed);
+    const there = meetupAt(offer, now);
+    pick({ ...there, label: there.placeLabel, suggested: true });
+    for (const part of ['showId', 'startsAt', 'endsAt'] as const) form.setValue(part, there[part], changed);
   }
 
   const save = form.handleSubmit(async (input) => {
@@ -98,6 +115,7 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
   );
   return (
     <Screen title={title} subtitle={show?.artist} onClose={onClose} footer={footer}>
+      {offered && <ShowOffer show={offered} taken={Boolean(ticked)} onToggle={() => toggleShow(offered)} />}
       <FormField control={control} name="title" label="Title" placeholder="Drinks before the show" />
       <Section title="Where">
         {spot && <SpotMap height={140} pins={[{ ...spot, id: 'spot', label: '' }]} />}
@@ -122,6 +140,7 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
       </Section>
       <Section title="When">
         <TimeFields
+          key={ticked?.id}
           startsAt={startsAt}
           endsAt={endsAt}
           errors={{ startsAt: errors.startsAt?.message, endsAt: errors.endsAt?.message }}
@@ -145,9 +164,9 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
       <SpotPicker
         visible={picking}
         title="Choose a spot"
-        start={spot ?? city}
+        start={spot ?? venue ?? next.mine ?? city}
         startLabel={placeLabel && placeLabel !== ourLabel ? placeLabel : undefined}
-        venue={show && { lat: show.lat, lng: show.lng, name: show.venueName }}
+        venue={venue && { lat: venue.lat, lng: venue.lng, name: venue.venueName }}
         onPick={pick}
         onClose={() => setPicking(false)}
       />

@@ -1,12 +1,12 @@
 import type { Meetup } from '@music-social/core';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { selectMeetups } from '../../store/features/meetups';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../theme';
 import { placeTimeLabel } from '../../utils/placeTime';
-import { AvatarStack, Badge, Button, Card, Column, Inline, Section, Text } from '../ui';
+import { dotted } from '../../utils/words';
+import { AvatarStack, Button, Card, Section, Text } from '../ui';
 import { standingOf } from './standing';
 
 const SHOWN_AT_FIRST = 2;
@@ -48,14 +48,16 @@ export function UpcomingMeetups({ showId, personId, onOpen }: UpcomingMeetupsPro
             onPress={() => onOpen(meetup.id)}
             style={styles.card}
           >
-            <Column gap="xs">
+            <View style={styles.words}>
+              <Text variant="smallLabel" colour={standing.colour ?? 'secondary'}>
+                {dotted(standing.title, when)}
+              </Text>
               <Text variant="label">{meetup.title}</Text>
-              <Text variant="small" colour="secondary">{`${when} · ${meetup.placeLabel}`}</Text>
-            </Column>
-            <Inline wrap style={styles.foot}>
-              <Badge {...standing} />
-              <AvatarStack people={[meetup.creator, ...going]} />
-            </Inline>
+              <Text variant="small" colour="secondary">
+                {meetup.placeLabel}
+              </Text>
+            </View>
+            <AvatarStack people={[meetup.creator, ...going]} max={2} />
           </Card>
         );
       })}
@@ -72,6 +74,6 @@ export function UpcomingMeetups({ showId, personId, onOpen }: UpcomingMeetupsPro
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.md - space.xs },
-  foot: { justifyContent: 'space-between' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 14 },
+  words: { flexGrow: 1, flexBasis: 200, minWidth: 0 },
 });

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { asFailure } from '../../services/http';
 import { peopleApi } from '../../store/features/people';
+import { meetingsWithoutShow } from '../../utils/meetings';
 import { dayLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
+import { ShowThumb } from '../shows/ShowArt';
 import { ShowChooser } from '../shows/ShowChooser';
 import { Button, ErrorText, Icon, IconButton, Row, Section, Sheet } from '../ui';
 
@@ -43,7 +45,7 @@ export function Meetings({ connection: { id, shows, meetings }, onOpenShow }: Me
           return (
             <Row
               key={show.id}
-              leading={<Icon name="musical-notes" colour="accent" />}
+              leading={<ShowThumb artist={show.artist} />}
               title={show.artist}
               details={[dotted(show.venueName, dayLabel(show.startsAt))]}
               onPress={() => onOpenShow(show.id)}
@@ -60,17 +62,15 @@ export function Meetings({ connection: { id, shows, meetings }, onOpenShow }: Me
             />
           );
         })}
-        {meetings
-          .filter(({ showId }) => !showId)
-          .map((meeting) => (
-            <Row
-              key={meeting.id}
-              leading={<Icon name="time-outline" colour="muted" />}
-              title={format(meeting.metAt, 'EEE d MMM yyyy')}
-              details={[dotted(format(meeting.metAt, 'HH:mm'), 'No show set')]}
-              action={<Button title="Set Show" look="bare" size="small" onPress={() => edit(meeting)} />}
-            />
-          ))}
+        {meetingsWithoutShow(meetings).map((meeting) => (
+          <Row
+            key={meeting.id}
+            leading={<Icon name="time-outline" colour="muted" />}
+            title={format(meeting.metAt, 'EEE d MMM yyyy')}
+            details={[dotted(format(meeting.metAt, 'HH:mm'), 'No show set')]}
+            action={<Button title="Set Show" look="bare" size="small" onPress={() => edit(meeting)} />}
+          />
+        ))}
       </View>
       <Sheet
         visible={Boolean(editing)}

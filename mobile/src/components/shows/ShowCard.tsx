@@ -2,21 +2,18 @@ import { type Show, showPhase, venueClock } from '@music-social/core';
 import { StyleSheet, View } from 'react-native';
 import { useHiddenPeople } from '../../hooks/usePeople';
 import { STATUS_TITLES } from '../../store/features/plans';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { dayLabel, hoursLabel, placeTimeLabel, zoneLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
 import { AvatarStack, Card, Inline, Text } from '../ui';
-import { ShowArt } from './ShowArt';
+import { ShowThumb } from './ShowArt';
 import { PlanBadge, stateOf } from './ShowBadges';
 
 export const goingLabel = (show: Show, now: number) =>
   `${show.goingCount.toLocaleString('en')} ${showPhase(show, now) === 'over' ? 'went' : 'going'}`;
 
-function crowdLabel(show: Show, now: number) {
-  const [first, ...rest] = show.faces;
-  if (!first) return show.goingCount > 0 && goingLabel(show, now);
-  return dotted(rest.length ? `${first.displayName} and more` : first.displayName, goingLabel(show, now));
-}
+const facesLabel = ({ faces: [first, ...rest] }: Show) =>
+  first && (rest.length ? `${first.displayName} and more` : first.displayName);
 
 function timeLine(show: Show, now: number, underDate?: string) {
   const until = showPhase(show, now) === 'running' && !show.cancelled && show.endsAt;
@@ -37,14 +34,15 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
   const hidden = useHiddenPeople();
   const show = { ...listed, faces: listed.faces.filter(({ id }) => !hidden.has(id)) };
   const where = dotted(show.venueName, show.stage);
-  const crowd = crowdLabel(show, now);
+  const count = show.goingCount > 0 && goingLabel(show, now);
+  const crowd = dotted(facesLabel(show), count);
   const state = stateOf(show, now);
   const plan = show.myStatus && STATUS_TITLES[show.myStatus];
   const label = [show.artist, where, placeTimeLabel(show), state, crowd, plan && `You: ${plan}`];
   return (
     <Card label={label.filter(Boolean).join(', ')} onPress={onPress} featured style={styles.card}>
       <Inline style={styles.top}>
-        <ShowArt artist={show.artist} bars={6} style={styles.art} />
+        <ShowThumb artist={show.artist} size={68} />
         <View style={styles.words}>
           <Text variant="smallLabel" colour={show.cancelled ? 'danger' : state ? 'live' : 'accent'}>
             {dotted(state, timeLine(show, now, underDate), zoneLabel(show))}
@@ -59,17 +57,13 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
       </Inline>
       {crowd || plan ? (
         <Inline wrap>
-          {plan ? (
-            <View>
-              <PlanBadge status={show.myStatus} />
-            </View>
-          ) : null}
-          {show.faces.length > 0 && <AvatarStack people={show.faces.slice(0, 3)} />}
-          {crowd ? (
-            <Text variant="smallLabel" colour="secondary">
-              {crowd}
-            </Text>
-          ) : null}
+          {show.faces.length > 0 && <AvatarStack people={show.faces.slice(0, 4)} />}
+          <Text variant="smallLabel" colour="secondary" style={styles.crowd}>
+            {count}
+          </Text>
+          <View>
+            <PlanBadge status={show.myStatus} />
+          </View>
         </Inline>
       ) : null}
     </Card>
@@ -79,7 +73,7 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
 const styles = StyleSheet.create({
   card: { padding: 14, marginBottom: space.sm },
   top: { gap: 14, alignItems: 'flex-start' },
-  art: { width: 64, height: 64, borderRadius: radius.md },
   words: { flex: 1, minWidth: 0 },
+  crowd: { flexGrow: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

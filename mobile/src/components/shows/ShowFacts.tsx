@@ -28,7 +28,7 @@ function Fact({ icon, title, detail }: { icon: IconName; title: string; detail?:
 export function ShowFacts({ show, address, now }: { show: Show; address?: string | null; now: number }) {
   return (
     <Column gap="md">
-      <ShowArt artist={show.artist} bars={29} style={styles.art} />
+      <ShowArt artist={show.artist} aspect={2.4} style={styles.art} />
       <Column gap="xs">
         <StateBadge show={show} now={now} />
         <Text variant="title">{show.artist}</Text>
@@ -81,7 +81,7 @@ export function OverlapWarning({ show, now, onOpen }: { show: Show; now: number;
 }
 
 const styles = StyleSheet.create({
-  art: { height: 104, borderRadius: radius.lg },
+  art: { height: 144, borderRadius: radius.lg },
   fact: { gap: 12, alignItems: 'flex-start' },
   words: { flex: 1, minWidth: 0 },
   warning: { padding: 14 },

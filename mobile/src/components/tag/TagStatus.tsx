@@ -12,7 +12,7 @@ import { TagDisc } from './TagDisc';
 
 function describe(mine: MyTag | undefined) {
   if (!mine) return ['Your tag', 'Order, link or test it'];
-  if (!mine.tag) return ['Order or Link a Tag', 'Connect with a tap, phone in pocket'];
+  if (!mine.tag) return ['Order or Link a Tag', 'Connect with a tap'];
   return mine.tag.paused
     ? ['Your tag is paused', 'Taps connect no one for now']
     : ['Your tag is active', 'A tap connects you'];
@@ -49,16 +49,16 @@ export function TagStatus({ onOpen }: { onOpen(): void }) {
       {nfcState === 'off' && (
         <Button title="Turn On NFC to Tap Tags" look="bare" icon="radio-outline" onPress={nfc.openSettings} />
       )}
-      <Card label={`${title}, ${detail}`} onPress={onOpen} style={{ paddingVertical: 12 }}>
+      <Card label={`${title}, ${detail}`} onPress={onOpen} style={{ padding: 14 }}>
         <Inline>
           <TagDisc size={40} lit={data?.tag?.paused === false} />
-          <Column gap="xs" grow>
+          <Column grow style={{ gap: 0 }}>
             <Text variant="label">{title}</Text>
             <Text variant="small" colour="secondary">
               {detail}
             </Text>
           </Column>
-          <Icon name="chevron-forward" />
+          <Icon name="chevron-forward" size={16} colour="muted" />
         </Inline>
       </Card>
     </Column>

@@ -12,7 +12,7 @@ function ConnectTab({ navigation }: TabProps) {
       focused={useIsFocused()}
       onScan={() => navigation.navigate('Scan')}
       onOpenTag={() => navigation.navigate('Tag')}
-      onOpenConnection={(id) => navigation.navigate('Connection', { id })}
+      onOpenConnection={(id, justMet) => navigation.navigate('Connection', { id, justMet })}
     />
   );
 }
@@ -27,7 +27,7 @@ function Companion({ navigation }: TabProps) {
   noticesApi.useNoticesQuery();
   return (
     <OpenedLink
-      onOpenConnection={(id) => navigation.navigate('Connection', { id })}
+      onOpenConnection={(id, justMet) => navigation.navigate('Connection', { id, justMet })}
       onOpenMeetup={(slug) => navigation.navigate('Meetup', { slug })}
       onOpenQueue={() => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true })}
     />

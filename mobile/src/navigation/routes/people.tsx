@@ -10,7 +10,7 @@ export const peopleRoutes: FeatureRoutes = {
   tabs: {
     People: ({ navigation }) => (
       <PeopleScreen
-        onOpen={(id) => navigation.navigate('Connection', { id })}
+        onOpen={(id, justMet) => navigation.navigate('Connection', { id, justMet })}
         onOpenChat={(connectionId) => navigation.navigate('Chat', { connectionId })}
         onConnect={() => navigation.navigate('Tabs', { screen: 'Connect' })}
       />
@@ -27,7 +27,7 @@ export const peopleRoutes: FeatureRoutes = {
     Connection: ({ navigation, route: { params } }) => (
       <ConnectionScreen
         key={params.id}
-        id={params.id}
+        {...params}
         onBack={navigation.goBack}
         onMessage={() => navigation.navigate('Chat', { connectionId: params.id })}
         onPlanMeetup={(personId) => navigation.navigate('PlanMeetup', { personId })}
@@ -40,7 +40,7 @@ export const peopleRoutes: FeatureRoutes = {
     PastShow: ({ navigation }) => (
       <PastShowScreen
         onClose={navigation.goBack}
-        onAddShow={() => navigation.replace('AddShow', { attended: true })}
+        onAddShow={(city) => navigation.replace('AddShow', { attended: true, city })}
       />
     ),
   },

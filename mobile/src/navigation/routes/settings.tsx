@@ -3,9 +3,11 @@ import { BlockedScreen } from '../../screens/BlockedScreen';
 import { EditProfileScreen } from '../../screens/EditProfileScreen';
 import { EndedScreen } from '../../screens/EndedScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
+import { settingsApi } from '../../store/features/settings';
 import type { FeatureRoutes, TabProps } from '../params';
 
-function Notifications({ navigation }: TabProps) {
+function Companion({ navigation }: TabProps) {
+  settingsApi.useBlockedInfiniteQuery();
   useNotifications(({ screen, id }) =>
     screen === 'Chat'
       ? navigation.navigate(screen, { connectionId: id })
@@ -28,5 +30,5 @@ export const settingsRoutes: FeatureRoutes = {
     Ended: ({ navigation }) => <EndedScreen onBack={navigation.goBack} />,
   },
   tasks: { EditProfile: ({ navigation }) => <EditProfileScreen onClose={navigation.goBack} /> },
-  Companion: Notifications,
+  Companion,
 };

@@ -21,7 +21,7 @@ export const partingChosen = createAction<Parting>('people/partingChosen');
 /** The server has ended a connection, at either person's wish. Features erase what they cached of it. */
 export const connectionEnded = createAction<{ id?: string; personId: string }>('people/connectionEnded');
 
-const partingWrite = defineWrite<Parting>({
+export const partingWrite = defineWrite<Parting>({
   kind: 'parting',
   urgency: 'safety',
   key: ({ action, person }) => `${action} ${person.id}`,

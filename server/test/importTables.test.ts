@@ -33,6 +33,25 @@ test("a spreadsheet's file gives the same venues as the clean one", async () => 
   ]);
 });
 
+test('colour codes and other control characters are left out of names, in every format', async () => {
+  const table = '\x1b[1mname\x1b[0m;lat;lng\n\x1b[1;31mRed\x1b[0m\x07 \u202eRo\u200bom\0;47.1;11\n';
+  const feature = JSON.stringify({
+    type: 'Feature',
+    properties: { name: '\x1b[38;5;21mBlue\x1b[m Room' },
+    geometry: { type: 'Point', coordinates: [11, 47.2] },
+  });
+  for (const file of [table, feature]) expect(await venues(file)).toMatchObject({ added: 1, skipped: [] });
+  expect(await places('Red Room')).toMatchObject([{ name: 'Red Room' }]);
+  expect(await places('Blue Room')).toMatchObject([{ name: 'Blue Room' }]);
+
+  const { take, listed } = await newVenue();
+  await take('artist,start,stage\n&#27;[32mGreen\x9b0m Day 👩‍🎤,2041-03-01T20:00,\x1b]0;title\x07Main\n');
+  await take(
+    'BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:\x1b[4mSalt\x1b[24m\nDTSTART:20410302T200000\nEND:VEVENT\nEND:VCALENDAR',
+  );
+  expect(await listed()).toMatchObject([{ artist: 'Green Day 👩‍🎤', stage: 'Main' }, { artist: 'Salt' }]);
+});
+
 test('each skipped venue has its line, and the rest are saved', async () => {
   const report = await venues(
     'name,lat,lng\n"Two\nlines",48,11\n,48,11\nNowhere,,\nPole,91,0\nTwo lines,48.0001,11\nSplit,48,1,11,5\nNull Island,0,0\n',

@@ -1,6 +1,7 @@
 /** Reads an operator's file, and holds what every format shares. */
 import { decodeHTMLStrict } from 'entities';
 import fs from 'node:fs';
+import { stripVTControlCharacters } from 'node:util';
 import { OperatorError } from '../../operatorError';
 
 const MAX_FILE_BYTES = 100_000_000;
@@ -42,7 +43,8 @@ function decode(bytes: Buffer, encoding: string): string {
 }
 
 export function readSource(file: string, { encoding = 'UTF-8' }: ImportOptions): Source {
-  const text = decode(readBytes(file), encoding).replace(/\r+\n?/g, '\n');
+  // A file saved from a terminal has colour codes, whose semicolons would also split a cell.
+  const text = stripVTControlCharacters(decode(readBytes(file), encoding)).replace(/\r+\n?/g, '\n');
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) return { format: 'ics', text };
   return { format: /^\s*\{/.test(text) ? 'geojson' : 'csv', text };
 }
@@ -50,9 +52,13 @@ export function readSource(file: string, { encoding = 'UTF-8' }: ImportOptions):
 // Only real tags go, so that a name such as `<3` or `<code>` survives.
 const MARKUP = /<\/?(?:a|b|i|u|em|strong|span|small)(?:\s[^<>]*)?>/gi;
 
-/** Feeds made from web pages carry tags and entities, the entities often escaped twice. */
+// Invisible, and able to turn the rest of a line around. Joiners stay, since scripts and emoji need them.
+const LAYOUT_CONTROLS = /[\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+/** Feeds carry tags, entities that are often escaped twice, and control codes in JSON's or HTML's escapes. */
 export const plainText = (text: string): string =>
-  decodeHTMLStrict(decodeHTMLStrict(text.replace(MARKUP, '')))
+  stripVTControlCharacters(decodeHTMLStrict(decodeHTMLStrict(text.replace(MARKUP, ''))))
+    .replace(LAYOUT_CONTROLS, '')
     .replace(/(?:<br ?\/?>|[\s\p{Cc}])+/giu, ' ')
     .trim();
 

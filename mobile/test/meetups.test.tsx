@@ -5,7 +5,7 @@ import Constants from 'expo-constants';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { addVenue, connect, ok } from '../../server/test/support/client';
-import { launch, server, tap, type } from './support/app';
+import { launch, relaunch, server, setSignal, tap, type } from './support/app';
 
 jest.mock('expo-location', () => {
   const deny = async () => ({ granted: false });
@@ -29,7 +29,7 @@ async function openMeetup(as) {
   await launch({ host, guest }[as]);
   await tap(/^Shows/);
   await tap(/^Warm-up/);
-  return { host, meetup };
+  return { host, guest, meetup };
 }
 
 beforeEach(() => {
@@ -38,12 +38,15 @@ beforeEach(() => {
   Constants.expoConfig.extra.googleMaps = undefined;
 });
 
-test('acceptance 10: Add to Calendar makes one event, or a file when access is denied', async () => {
+test('Add to Calendar makes one event, or with access denied a file, which needs no signal', async () => {
   const { meetup } = await openMeetup('guest');
+  await screen.findByLabelText('Add to Calendar');
+  setSignal(false);
   phone.granted = false;
   await tap('Add to Calendar');
   await screen.findByText(/^Calendar access is off, so/);
   expect(files.get(shareAsync.mock.lastCall[0])).toContain('SUMMARY:Warm-up');
+  expect(files.get(shareAsync.mock.lastCall[0])).toContain(`UID:${meetup.id}`);
   expect(phone.events.size).toBe(0);
 
   phone.granted = true;
@@ -51,7 +54,7 @@ test('acceptance 10: Add to Calendar makes one event, or a file when access is d
   await screen.findByText('Added to your calendar.');
   await tap('Add to Calendar');
   await screen.findByText(/already in your calendar/);
-  expect([...phone.events.values()]).toMatchObject([
+  expect([...phone.events]).toMatchObject([
     {
       calendarId: 'own',
       title: 'Warm-up',
@@ -61,6 +64,43 @@ test('acceptance 10: Add to Calendar makes one event, or a file when access is d
       notes: expect.stringContaining(meetup.shareUrl),
     },
   ]);
+});
+
+test('an added event follows edits and cancelling, with no prompt, and keeps what you wrote in it', async () => {
+  const { host, meetup } = await openMeetup('guest');
+  const dentist = {
+    calendarId: 'own',
+    startDate: new Date(meetup.startsAt),
+    endDate: new Date(meetup.endsAt),
+  };
+  phone.events.add({ ...dentist });
+  await tap('Add to Calendar');
+  await screen.findByText('Added to your calendar.');
+  const [, event] = phone.events;
+  event.notes += '\nBring earplugs';
+  phone.prompts = 0;
+
+  const moved = await ok(
+    host.put(`/meetups/${meetup.id}`, { ...PLAN, placeLabel: 'Merch stand', startsAt: `${DAY}T19:00` }),
+  );
+  await waitFor(() =>
+    expect(event).toMatchObject({ location: 'Merch stand', startDate: new Date(moved.startsAt) }),
+  );
+  expect(event.notes).toMatch(/Bring earplugs$/);
+  await ok(host.post(`/meetups/${meetup.id}/cancel`));
+  await waitFor(() => expect([...phone.events]).toEqual([dentist]));
+  expect(phone.prompts).toBe(0);
+});
+
+test('an event goes with an invitation that was withdrawn while the app was closed', async () => {
+  const { host, guest, meetup } = await openMeetup('guest');
+  await tap('Add to Calendar');
+  await screen.findByText('Added to your calendar.');
+  screen.unmount();
+  await ok(host.delete(`/meetups/${meetup.id}/invites/${guest.id}`));
+  expect(phone.events.size).toBe(1);
+  relaunch();
+  await waitFor(() => expect(phone.events.size).toBe(0));
 });
 
 test('the reminder is 30 minutes before, and follows answers, edits and cancelling', async () => {

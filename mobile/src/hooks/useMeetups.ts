@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { asFailure } from '../services/http';
 import { itemsOf } from '../store/api';
+import { syncCalendar } from '../store/features/meetupCalendar';
 import { syncReminders } from '../store/features/meetupReminders';
 import { meetupsApi, selectMeetups, selectMeetupsLoaded } from '../store/features/meetups';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -15,7 +16,7 @@ export function useMeetup(id: string) {
   return { ...query, currentData: gone ? undefined : (listed ?? query.currentData) };
 }
 
-/** Keeps every upcoming meetup on the phone, and its reminder scheduled. */
+/** Keeps every upcoming meetup on the phone, its reminder scheduled and its calendar event true. */
 export function useMeetupsKeptFresh(): void {
   const dispatch = useAppDispatch();
   const now = useNow();
@@ -30,4 +31,7 @@ export function useMeetupsKeptFresh(): void {
   useEffect(() => {
     if (loaded || !wanted) dispatch(syncReminders());
   }, [dispatch, loaded, meetups, wanted]);
+  useEffect(() => {
+    if (loaded) dispatch(syncCalendar());
+  }, [dispatch, loaded, meetups]);
 }

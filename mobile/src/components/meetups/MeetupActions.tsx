@@ -2,7 +2,7 @@ import type { Meetup, Rsvp } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { asFailure } from '../../services/http';
-import { addToCalendar, type CalendarNotice } from '../../services/meetupCalendar';
+import { addToCalendar, type CalendarNotice } from '../../store/features/meetupCalendar';
 import { offerReminders } from '../../store/features/meetupReminders';
 import { meetupsApi, rsvpWrite } from '../../store/features/meetups';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -49,12 +49,13 @@ export function RsvpButtons({ meetup: { id, title, myRsvp } }: { meetup: Meetup 
 }
 
 export function CalendarButton({ meetup }: { meetup: Meetup }) {
+  const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [notice, setNotice] = useState<CalendarNotice>();
 
   async function add() {
     setBusy(true);
-    setNotice(await addToCalendar(meetup));
+    setNotice(await dispatch(addToCalendar(meetup)));
     setBusy(false);
   }
 

@@ -6,6 +6,7 @@ import {
   scheduledNotificationIds,
   scheduleNotification,
 } from '../../services/adapters/notifications';
+import { takeTurns } from '../../utils/turns';
 import type { RootState, Thunk } from '../types';
 import { selectMeetups } from './meetups';
 
@@ -36,12 +37,11 @@ async function reschedule(state: RootState) {
     );
 }
 
-let lastRun: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** Runs take turns, so that an older one never undoes a newer. What the phone refuses, the next run retries. */
-export const syncReminders = (): Thunk => (_dispatch, getState) => {
-  lastRun = lastRun.then(() => reschedule(getState())).catch(() => undefined);
-};
+export const syncReminders = (): Thunk => (_dispatch, getState) =>
+  void inTurn(() => reschedule(getState())).catch(() => undefined);
 
 /** Asks for permission when it first matters: on planning a meetup, or saying yes to one. */
 export const offerReminders = (): Thunk<Promise<void>> => async (dispatch, getState) => {

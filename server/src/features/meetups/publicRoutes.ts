@@ -1,10 +1,10 @@
 /** The share link: its page, its calendar file and its preview card. */
 import { APP_SCHEME } from '@music-social/core';
+import { calendarFile } from '@music-social/core/calendarFile';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Routes } from '../../http/routes';
 import { sendPage } from '../../pages/render';
-import { calendarFile } from './calendarFile';
 import { CARD_SIZE, type CardContent, cardContent, cardVersion } from './card/content';
 import { calendarUrl, shareUrl } from './links';
 import { describeTime, readPublicMeetup } from './publicMeetup';
@@ -55,11 +55,18 @@ export const publicMeetupRoutes: Routes = (app, { db, config: { publicUrl } }) =
     { config, schema: { summary: "A meetup's calendar file", params } },
     async (request, reply) => {
       const meetup = await readPublicMeetup(db, request.params.slug);
+      const event = {
+        ...meetup,
+        placeLabel: meetup.place_label,
+        startsAt: meetup.starts_at,
+        endsAt: meetup.ends_at,
+        shareUrl: shareUrl(publicUrl, meetup.share_slug),
+      };
       return reply
         .type('text/calendar; charset=utf-8')
         .header('content-disposition', 'attachment; filename="meetup.ics"')
         .header('cache-control', 'no-store')
-        .send(calendarFile(meetup, publicUrl));
+        .send(calendarFile(event, meetup.revised_at));
     },
   );
 

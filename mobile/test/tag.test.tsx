@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomBytes } from 'node:crypto';
 import { Linking, Platform } from 'react-native';
 import { ok } from '../../server/test/support/client';
+import { nfc } from '../src/services/adapters/nfc';
 import { TAG_PROBLEMS } from '../src/services/tagProblems';
 import { freshPhone, launch, relaunch, server, setSignal, tap, type } from './support/app';
 import { chip, linksOn, reader } from './support/fakes/nfc';
@@ -81,6 +82,10 @@ test('each failure has its own message, releases the reader, and leaves the old 
   for (const [problem, traits] of [
     ['readOnly', { writable: false }],
     ['pulledAway', { lostAt: 'connect' }],
+    ['notKept', { forgetful: true }],
+    ['pulledAway', { lostAt: 'status' }],
+    ['readOnly', { writable: false }],
+    ['pulledAway', { lostAt: 'idle' }],
     ['tooSmall', { capacity: 30 }],
     ['pulledAway', { lostAt: 'read' }],
     ['unformatted', { formatted: false }],
@@ -151,6 +156,7 @@ test('with no signal the working tag is left alone, and a new one is finished la
   await hold('Replace tag', working);
   await waitFor(() => expect(screen.getByRole('alert', { name: /Couldn't reach/ })).toBeOnTheScreen());
   expect(linksOn(working)).toEqual([tag.url]);
+  expect(reader.sheetError).toBe(IOS ? TAG_PROBLEMS.failed : undefined);
   await hold('Replace tag', spare);
   await expectOutcome(TAG_PROBLEMS.notActivated);
   expect(await tagOf(member)).toEqual(tag);
@@ -159,6 +165,18 @@ test('with no signal the working tag is left alone, and a new one is finished la
   await hold('Replace tag', spare);
   await expectOutcome(LINKED);
   expect(linksOn(spare)).toEqual([(await tagOf(member)).url]);
+});
+
+test('a reader that closes between reading and writing says why, and the tag is untouched', async () => {
+  const sticker = chip();
+  const outcome = nfc.withTag((held) => {
+    reader.endSession(200);
+    return held.write(linkTo(unusedId()));
+  });
+  await waiting();
+  reader.present(sticker);
+  await expect(outcome).rejects.toMatchObject({ kind: IOS ? 'cancelled' : 'pulledAway' });
+  expect(sticker.bytes).toEqual([]);
 });
 
 test('a phone with no NFC gets the link to write elsewhere', async () => {

@@ -6,7 +6,11 @@ import { Card, Column, Icon, Inline, Text } from '../ui';
 import { TagDisc } from './TagDisc';
 
 function describe(tag: Tag | null, waiting: boolean) {
-  if (waiting) return ['Hold your tag to the phone', 'Keep it still until the phone is done with it.'];
+  if (waiting)
+    return [
+      'Hold your tag to the phone',
+      'If it is already there, lift it and bring it back. Then keep it still.',
+    ];
   if (!tag)
     return [
       'Connect with a tap',

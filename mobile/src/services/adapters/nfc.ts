@@ -9,7 +9,9 @@ import NfcManager, {
   NfcTech,
   type TagEvent,
 } from 'react-native-nfc-manager';
-import { TagProblem, type TagProblemKind } from '../tagProblems';
+import { takeTurns } from '../../utils/turns';
+import { TAG_PROBLEMS, TagProblem } from '../tagProblems';
+import { explain } from './nfcErrors';
 import type { HeldTag, NfcReader, NfcState, TagContent } from './nfcTypes';
 
 const ANDROID = Platform.OS === 'android';
@@ -26,28 +28,6 @@ const READER_OPTIONS = {
     NfcAdapter.FLAG_READER_NFC_F |
     NfcAdapter.FLAG_READER_NFC_V,
 };
-
-const NATIVE_ERRORS: [new () => Error, TagProblemKind][] = [
-  [NfcError.UserCancel, 'cancelled'],
-  [NfcError.Timeout, 'timedOut'],
-  [NfcError.SystemBusy, 'busy'],
-  [NfcError.RadioDisabled, 'nfcOff'],
-  [NfcError.UnsupportedFeature, 'noNfc'],
-  [NfcError.TagConnectionLost, 'pulledAway'],
-  [NfcError.TagNotConnected, 'pulledAway'],
-  [NfcError.RetryExceeded, 'pulledAway'],
-  [NfcError.TagNotWritable, 'readOnly'],
-  [NfcError.TagSizeTooSmall, 'tooSmall'],
-  [NfcError.TagUpdateFailure, 'notKept'],
-];
-
-function explain(error: unknown): unknown {
-  if (!(error instanceof NfcError.NfcErrorBase)) return error;
-  // Android passes on the text of a Java exception.
-  const lost = /TagLostException|IOException|out of date/.test(error.message);
-  const known = NATIVE_ERRORS.find(([type]) => error instanceof type)?.[1];
-  return new TagProblem(known ?? (lost ? 'pulledAway' : 'failed'));
-}
 
 function contentOf(tag: TagEvent | null): TagContent {
   const records = (tag?.ndefMessage ?? []).filter(({ tnf }) => tnf !== Ndef.TNF_EMPTY);
@@ -79,7 +59,11 @@ function waitForTag(signal?: AbortSignal) {
 async function holdTag(signal?: AbortSignal): Promise<HeldTag> {
   const technology = await waitForTag(signal);
   const { status, capacity } = await NfcManager.ndefHandler.getNdefStatus();
-  if (status === NdefStatus.NotSupported) throw new TagProblem('unformatted');
+  if (status === NdefStatus.NotSupported) {
+    // Android gives this answer for any failure, but it remembers what the tag could do.
+    const formatted = ANDROID && (await NfcManager.getTag())?.techTypes?.includes('android.nfc.tech.Ndef');
+    throw new TagProblem(formatted ? 'pulledAway' : 'unformatted');
+  }
   // Android's answer for a tag that it saw and could not connect to.
   if (technology === null) throw new TagProblem('pulledAway');
   return {
@@ -95,14 +79,14 @@ async function holdTag(signal?: AbortSignal): Promise<HeldTag> {
   };
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+// The reader refuses overlapping requests.
+const inTurn = takeTurns();
 
-/** The reader refuses overlapping requests. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(job);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+/** Why an iPhone last closed its sheet. The library reports the Cancel button as no error at all. */
+let sheetClosedBy: unknown;
+NfcManager.setEventListener(NfcEvents.SessionClosed, (error?: unknown) => {
+  sheetClosedBy = error ?? new TagProblem('cancelled');
+});
 
 async function state(): Promise<NfcState> {
   try {
@@ -147,13 +131,15 @@ export const nfc: NfcReader = {
     inTurn(async () => {
       const now = await state();
       if (now !== 'on') throw new TagProblem(now === 'off' ? 'nfcOff' : 'noNfc');
+      sheetClosedBy = undefined;
       try {
         return await work(await holdTag(signal));
       } catch (error) {
-        const problem = explain(error);
+        // Once the sheet has closed, every call fails with the same words, whatever closed it.
+        const problem = explain(error instanceof NfcError.NfcErrorBase ? (sheetClosedBy ?? error) : error);
+        const message = problem instanceof TagProblem ? problem.message : TAG_PROBLEMS.failed;
         // Closed the usual way, an iPhone's sheet shows a tick.
-        if (!ANDROID && problem instanceof TagProblem)
-          await NfcManager.invalidateSessionWithErrorIOS(problem.message).catch(() => undefined);
+        if (!ANDROID) await NfcManager.invalidateSessionWithErrorIOS(message).catch(() => undefined);
         throw problem;
       } finally {
         await NfcManager.cancelTechnologyRequest();

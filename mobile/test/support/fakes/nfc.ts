@@ -33,6 +33,7 @@ export const reader = {
     const { request } = reader;
     reader.request = undefined;
     if (request && !request.tag) request.answer(IOS ? `NFCError:${code}` : 'cancelled');
+    if (request && IOS) DeviceEventEmitter.emit('NfcManagerSessionClosed', { error: `NFCError:${code}` });
   },
   switchNfc(enabled) {
     reader.enabled = enabled;
@@ -70,7 +71,8 @@ NativeModules.NfcManager = {
   },
   requestTechnology(_technologies, _options, answer) {
     if (!IOS && !reader.registered) return answer('you should requestTagEvent first');
-    if (reader.request) return answer('You can only issue one request at a time');
+    if (reader.request)
+      return answer(IOS ? 'Duplicated registration' : 'You can only issue one request at a time');
     reader.request = { answer };
   },
   cancelTechnologyRequest(answer) {
@@ -86,18 +88,23 @@ NativeModules.NfcManager = {
   },
   queryNdefStatus(answer) {
     const { formatted, writable, capacity, lostAt } = held();
-    if (IOS && lostAt === 'connect') return answer(LOST);
+    if (IOS && ['connect', 'status'].includes(lostAt)) return answer(LOST);
     if (IOS) return answer(null, { status: formatted ? (writable ? 2 : 3) : 1, capacity });
     if (!formatted) return answer('java.lang.NullPointerException');
+    if (lostAt === 'status') return answer('java.lang.SecurityException: Tag is out of date');
     answer(null, { isWritable: writable, maxSize: capacity });
   },
+  getTag: (_readNdef, answer) =>
+    answer(null, { techTypes: [`android.nfc.tech.${held().formatted ? 'Ndef' : 'NdefFormatable'}`] }),
   getNdefMessage(answer) {
     const { lostAt, written, bytes } = held();
+    if (lostAt === 'idle') return answer(IOS ? 'NFCError:104' : 'no tech request available');
     if (lostAt === (written ? 'readBack' : 'read')) return answer(LOST);
     if (IOS && !bytes.length) return answer('NFCError:403');
     answer(null, { ndefMessage: recordsOn(held()) });
   },
   writeNdefMessage(bytes, _options, answer) {
+    if (!reader.request) return answer(IOS ? 'No ndef available' : 'no tech request available');
     if (held().lostAt === 'write') return answer(LOST);
     Object.assign(held(), { written: true }, !held().forgetful && { bytes });
     answer();

@@ -38,7 +38,11 @@ test('acceptance 10: a meetup needs valid times, goes in the calendar, and its l
   await expect(text(page, 'Give the meetup a title.')).toBeVisible();
   expect(await onlyMeetup(ana)).toBeUndefined();
 
-  await field(page, 'Start time').fill('23:30');
+  await button(page, 'Pick the start time').click();
+  await page.getByRole('radio', { name: 'Hour 23' }).click();
+  await checkScreen(page, 'time-picker');
+  await page.getByRole('radio', { name: 'Minute 30' }).click();
+  await expect(field(page, 'Start time')).toHaveValue('23:30');
   await expect(field(page, 'End time')).toHaveValue('00:30');
   await page.getByRole('checkbox', { name: 'Ben, Going to this show' }).click();
   await field(page, 'Title').fill('One more round');

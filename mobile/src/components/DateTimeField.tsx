@@ -1,7 +1,8 @@
 import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayLabel, readClock } from '../utils/placeTime';
-import { ChoiceField, Column, ErrorText, Field, Inline, Sheet, Skeleton, Text } from './ui';
+import { TimeChooser } from './TimeChooser';
+import { ChoiceField, Column, ErrorText, Field, IconButton, Inline, Sheet, Skeleton, Text } from './ui';
 
 const DayCalendar = lazy(async () => ({ default: (await import('./Calendars')).DayCalendar }));
 
@@ -17,7 +18,8 @@ interface DateTimeFieldProps {
 
 export function DateTimeField({ label, value, onChange, error, hint }: DateTimeFieldProps) {
   const [date = '', clock = ''] = (value ?? '').slice(0, 16).split('T');
-  const [choosing, setChoosing] = useState(false);
+  const [choosing, setChoosing] = useState<'date' | 'time'>();
+  const close = () => setChoosing(undefined);
   const [typing, setTyping] = useState(false);
   const [typed, setTyped] = useState(clock);
   // What was typed stays as typed, until the form sets another time.
@@ -39,7 +41,7 @@ export function DateTimeField({ label, value, onChange, error, hint }: DateTimeF
             icon="calendar-outline"
             placeholder="Choose"
             value={date && dayLabel(date)}
-            onPress={() => setChoosing(true)}
+            onPress={() => setChoosing('date')}
           />
         </View>
         <View style={styles.time}>
@@ -50,6 +52,14 @@ export function DateTimeField({ label, value, onChange, error, hint }: DateTimeF
             autoCorrect={false}
             selectTextOnFocus
             aria-invalid={Boolean(problem)}
+            trailing={
+              <IconButton
+                icon="time-outline"
+                label={`Pick the ${label.toLowerCase()} time`}
+                colour="secondary"
+                onPress={() => setChoosing('time')}
+              />
+            }
             value={text}
             onChangeText={(newText) => change(date, newText)}
             onFocus={() => setTyping(true)}
@@ -66,16 +76,19 @@ export function DateTimeField({ label, value, onChange, error, hint }: DateTimeF
           {hint}
         </Text>
       ) : null}
-      <Sheet visible={choosing} title={`${label} date`} onClose={() => setChoosing(false)}>
+      <Sheet visible={choosing === 'date'} title={`${label} date`} onClose={close}>
         <Suspense fallback={<Skeleton count={1} height={424} />}>
           <DayCalendar
             date={date}
             onChoose={(chosen) => {
               change(chosen, text);
-              setChoosing(false);
+              close();
             }}
           />
         </Suspense>
+      </Sheet>
+      <Sheet visible={choosing === 'time'} title={`Pick the ${label.toLowerCase()} time`} onClose={close}>
+        <TimeChooser clock={clock} onChange={(chosen) => change(date, chosen)} onDone={close} />
       </Sheet>
     </Column>
   );
@@ -84,5 +97,5 @@ export function DateTimeField({ label, value, onChange, error, hint }: DateTimeF
 const styles = StyleSheet.create({
   parts: { alignItems: 'flex-start' },
   date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 110 },
+  time: { flexGrow: 1, flexBasis: 130 },
 });

@@ -1,4 +1,4 @@
-import { type Ref, useEffect, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, radius, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +25,8 @@ export interface FieldProps extends TextInputProps {
   error?: string;
   hint?: string;
   icon?: IconName;
+  /** A button at the end of the box. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -34,6 +36,7 @@ export function Field({
   error,
   hint,
   icon,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -68,6 +71,7 @@ export function Field({
           style={[styles.input, props.multiline && styles.multiline, { color: colours.text }, style]}
           {...props}
         />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       <ErrorText>{error}</ErrorText>
       {!error && hint ? (
@@ -148,6 +152,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  trailing: { marginLeft: -10, marginRight: -12 },
   multiline: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
   choice: { flex: 1, paddingVertical: 10 },
 });

@@ -179,7 +179,14 @@ test('late scans keep their notes, and connect two people who scanned each other
   await expect(text(page, 'Front left')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
   await checkScreen(page, 'expired-link');
-  await button(page, 'Done').click();
+  // Pulling a sheet down closes it.
+  const heading = page.getByRole('heading', { name: 'This code has expired' });
+  await heading.hover();
+  const { x, y } = (await heading.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 120, { steps: 8 });
+  await page.mouse.up();
+  await expect(heading).toBeHidden();
 
   // The phone's clock is now half an hour behind the server's, and its code must still work.
   const token = new URL((await decode(await photographCode(page))).text).searchParams.get('t');

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton } from './Button';
 import { Inline } from './layout';
+import { SheetGrip } from './SheetGrip';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -60,13 +61,14 @@ export function Sheet({ visible, title, onClose, onHidden, footer, children }: S
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { backgroundColor: colours.sheet, paddingBottom: bottom + space.sm }]}
         >
-          <View style={[styles.handle, { backgroundColor: colours.divider }]} />
-          <Inline style={styles.header}>
-            <Text variant="subheading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" colour="secondary" onPress={onClose} />
-          </Inline>
+          <SheetGrip onClose={onClose}>
+            <Inline style={styles.header}>
+              <Text variant="subheading" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" colour="secondary" onPress={onClose} />
+            </Inline>
+          </SheetGrip>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
@@ -89,7 +91,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },
-  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: space.sm, borderRadius: 2 },
   header: { paddingLeft: space.gutter, paddingRight: space.sm },
   title: { flex: 1, minWidth: 0 },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },

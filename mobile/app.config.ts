@@ -6,11 +6,14 @@ const secure = server.protocol === 'https:';
 const appId = process.env.APP_ID || 'app.musicsocial';
 const mapsKeys = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
-const ourLinks = ['/u/', '/t/', '/m/'].map((pathPrefix) => ({
+// A dot is any one character. A prefix would also take a meetup's calendar file away from the browser.
+const MEETUP_PATH = `/m/${'.'.repeat(22)}`;
+
+const ourLinks = [{ pathPrefix: '/u/' }, { pathPrefix: '/t/' }, { pathPattern: MEETUP_PATH }].map((path) => ({
   scheme: secure ? 'https' : 'http',
   host: server.hostname,
   ...(server.port && { port: server.port }),
-  pathPrefix,
+  ...path,
 }));
 
 const PAGE = { light: '#F0F4F8', dark: '#06080F' };
@@ -59,6 +62,10 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
       'WRITE_SETTINGS',
       'SCHEDULE_EXACT_ALARM',
+      'FOREGROUND_SERVICE',
+      'ACCESS_NOTIFICATION_POLICY',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },

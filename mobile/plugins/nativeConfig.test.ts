@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
+import { newSlug } from '../../server/src/features/meetups/links';
 
 const MOBILE = path.join(import.meta.dirname, '..');
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -31,7 +32,9 @@ const linkFilters = ({ app }) =>
       action: nameOf(action[0]),
       verified: String($?.['android:autoVerify']) === 'true',
       links: data.map(({ $: link }) =>
-        ['scheme', 'host', 'port', 'pathPrefix'].flatMap((part) => link[`android:${part}`] ?? []).join(' '),
+        ['scheme', 'host', 'port', 'pathPrefix', 'pathPattern']
+          .flatMap((part) => link[`android:${part}`] ?? [])
+          .join(' '),
       ),
     }))
     .sort((a, b) => a.action.localeCompare(b.action));
@@ -53,7 +56,9 @@ beforeAll(async () => {
 });
 
 test('one origin decides the server, the associated domain, App Links and the tag filter', () => {
-  const links = ['/u/', '/t/', '/m/'].map((prefix) => `https fans.example ${prefix}`);
+  // A meetup's link is matched whole, which leaves its calendar file and its card to the browser.
+  const meetup = `/m/${newSlug().replace(/./g, '.')}`;
+  const links = ['/u/', '/t/', meetup].map((path) => `https fans.example ${path}`);
   expect(release.config.extra.serverUrl).toBe('https://fans.example');
   expect(release.entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:fans.example']);
   expect(linkFilters(release)).toEqual([
@@ -75,11 +80,29 @@ test('plain HTTP is allowed only for an http origin', () => {
   });
 });
 
+/** Gradle adds the permissions of each library's own manifest to the app's. */
+function librariesPermissions() {
+  const { dependencies } = JSON.parse(fs.readFileSync(`${MOBILE}/package.json`, 'utf8'));
+  return Object.keys(dependencies)
+    .map((name) => path.join(MOBILE, '../node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((file) => fs.existsSync(file))
+    .flatMap((file) => [
+      ...fs.readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g),
+    ])
+    .map(([, name]) => name);
+}
+
 test('Android asks only for the permissions that the app uses', () => {
-  const asked = release.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  expect(asked.map((item) => nameOf(item).replace('android.permission.', '')).sort()).toEqual([
+  const declared = release.manifest['uses-permission'];
+  const blocked = declared.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+  const asked = [...new Set([...declared.map(nameOf), ...librariesPermissions()])]
+    .filter((name) => !blocked.includes(name))
+    .map((name) => name.replace('android.permission.', ''));
+  expect(asked.sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
     'CAMERA',
     'INTERNET',
     'NFC',

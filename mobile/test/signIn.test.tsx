@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
 import { ok } from '../../server/test/support/client';
 import { launch, relaunch, server, setSignal, tap, type } from './support/app';
 
@@ -22,6 +25,27 @@ test('signing in keeps the token in the keychain alone, and a start with no sign
   relaunch();
   expect(await screen.findByText('No signal')).toBeOnTheScreen();
   expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
+});
+
+test("Welcome opens the operator's terms and privacy pages, and says so when no app takes them", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launch();
+  await tap('Terms');
+  openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+  await tap('Privacy');
+  await screen.findByText("Couldn't open https://fans.example/privacy");
+  expect(openURL.mock.calls).toEqual([['https://fans.example/terms'], ['https://fans.example/privacy']]);
+});
+
+test("our server's answer counts as signal, whatever Android makes of the wider internet", async () => {
+  await launch(await server.signUp());
+  const [hear] = NetInfo.addEventListener.mock.lastCall;
+  const [{ reachabilityTest, reachabilityUrl }] = NetInfo.configure.mock.lastCall;
+  const answer = await fetch(reachabilityUrl, { method: 'HEAD' });
+  act(() => hear({ isConnected: true, isInternetReachable: false }));
+  expect(screen.UNSAFE_getByType(Provider).props.store.getState().device.online).toBe(false);
+  act(() => void reachabilityTest(answer));
+  expect(screen.UNSAFE_getByType(Provider).props.store.getState().device.online).toBe(true);
 });
 
 test('a session that the server has ended returns to Welcome', async () => {

@@ -43,6 +43,8 @@ export async function buildApp(services: Services, inFront?: (app: App) => void)
     connectionTimeout: MINUTE,
     http: { headersTimeout: 20 * SECOND, connectionsCheckingInterval: 5 * SECOND },
     bodyLimit: MAX_BODY_BYTES,
+    // Our links work with a closing slash too, which is how the app sends one to Android's browser.
+    rewriteUrl: ({ url = '/' }) => url.replace(/^(\/[utm]\/[\w-]+)\/(?=\?|$)/, '$1'),
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 

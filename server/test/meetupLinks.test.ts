@@ -53,6 +53,7 @@ test('the page names no invitee, stays out of search, and keeps markup as text',
     new RegExp(`quentin|${guest.id}`, 'i'),
   );
   expect(page).not.toMatch(/<script|<img/);
+  expect(await ok(server.get(`${meetup.shareUrl}/`))).toContain('Hosted by');
   expect(page).toContain('<meta name="robots" content="noindex">');
   expect(page).toContain(`href="musicsocial://m/${meetup.shareUrl.split('/').pop()}"`);
   expect((await previewOf(meetup)).ogTitle).toContain(title);

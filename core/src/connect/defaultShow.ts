@@ -1,12 +1,11 @@
 /** Which show the Confirm sheet starts with. Runs on the phone, over cached shows. */
 import { distanceMeters, type Point } from '../geo';
-import type { Show } from '../shows';
+import { type Show, showPhase } from '../shows';
 import { HOUR } from '../time';
 
 /** A meeting's show may start this far ahead at most. */
 export const MEETING_SHOW_WINDOW = 12 * HOUR;
 const NEARBY_METERS = 2000;
-const USUAL_LENGTH = 6 * HOUR;
 
 type Candidate = Pick<Show, 'startsAt' | 'endsAt' | 'lat' | 'lng' | 'cancelled' | 'myStatus'>;
 
@@ -21,17 +20,13 @@ export function pickDefaultShow<Item extends Candidate>(
 ): Item | undefined {
   const time = Number(now);
   const current = shows
-    .map((show) => {
-      const start = Date.parse(show.startsAt);
-      const end = show.endsAt ? Date.parse(show.endsAt) : start + USUAL_LENGTH;
-      return {
-        show,
-        running: start <= time && time < end,
-        onlyInterested: show.myStatus === 'interested',
-        gap: Math.abs(start - time),
-        meters: position && !show.myStatus ? distanceMeters(position, show) : 0,
-      };
-    })
+    .map((show) => ({
+      show,
+      running: showPhase(show, time) === 'running',
+      onlyInterested: show.myStatus === 'interested',
+      gap: Math.abs(Date.parse(show.startsAt) - time),
+      meters: position && !show.myStatus ? distanceMeters(position, show) : 0,
+    }))
     .filter(({ show, running, gap }) => !show.cancelled && (running || gap <= MEETING_SHOW_WINDOW))
     .sort(
       (a, b) =>

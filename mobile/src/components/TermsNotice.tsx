@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openOutside } from '../services/adapters/outsideLinks';
 import { accountApi } from '../store/features/account';
 import { Button, Inline, Text } from './ui';
 
@@ -11,10 +11,10 @@ export function TermsNotice() {
         {termsUrl ? 'By signing in you accept the terms.' : 'No password. New here? This signs you up.'}
       </Text>
       {termsUrl ? (
-        <Button title="Terms" look="bare" size="small" onPress={() => Linking.openURL(termsUrl)} />
+        <Button title="Terms" look="bare" size="small" onPress={() => openOutside(termsUrl)} />
       ) : null}
       {privacyUrl ? (
-        <Button title="Privacy" look="bare" size="small" onPress={() => Linking.openURL(privacyUrl)} />
+        <Button title="Privacy" look="bare" size="small" onPress={() => openOutside(privacyUrl)} />
       ) : null}
     </Inline>
   );

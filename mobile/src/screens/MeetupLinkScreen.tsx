@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 import { EmptyState, Loaded, Screen, Skeleton } from '../components/ui';
+import { openOutside } from '../services/adapters/outsideLinks';
 import { serverUrl } from '../services/adapters/serverUrl';
 import { asFailure } from '../services/http';
 import { meetupsApi, selectMeetups } from '../store/features/meetups';
@@ -15,6 +15,8 @@ interface MeetupLinkScreenProps {
 /** Finds the meetup behind a share link, on the phone first so that it opens with no signal. */
 export function MeetupLinkScreen({ slug, onFound, onBack }: MeetupLinkScreenProps) {
   const path = `/m/${slug}`;
+  // Without the closing slash, Android would hand the link straight back to the app.
+  const page = `${serverUrl()}${path}/`;
   const cached = useAppSelector(selectMeetups).find(({ shareUrl }) => shareUrl.endsWith(path));
   const query = meetupsApi.useMeetupByLinkQuery({ q: slug }, { skip: Boolean(cached) });
   const id = (cached ?? query.currentData)?.id;
@@ -27,7 +29,7 @@ export function MeetupLinkScreen({ slug, onFound, onBack }: MeetupLinkScreenProp
         <EmptyState
           icon="mail-outline"
           message="You're not on this meetup's guest list, or its link was replaced. If the link still works, its page has the time and place."
-          action={{ title: 'Open the Page', onPress: () => Linking.openURL(serverUrl() + path) }}
+          action={{ title: 'Open the Page', onPress: () => openOutside(page) }}
         />
       ) : (
         <Loaded query={query}>{() => <Skeleton />}</Loaded>

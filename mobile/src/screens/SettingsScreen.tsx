@@ -1,7 +1,6 @@
 /** Your card, your choices, and the ways out. */
 import { type City, describeCity } from '@music-social/core';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { CitySheet } from '../components/CitySheet';
 import { ProfileCard } from '../components/profile/ProfileCard';
 import { AccountPanel } from '../components/settings/AccountPanel';
@@ -10,6 +9,7 @@ import { Panel, PanelLink } from '../components/settings/Panel';
 import { SettingSwitch } from '../components/settings/SettingSwitch';
 import { Button, Icon, Row, Screen } from '../components/ui';
 import { asFailure } from '../services/http';
+import { openOutside } from '../services/adapters/outsideLinks';
 import { toast } from '../services/toasts';
 import { type AppearanceChoice, appearanceChosen } from '../store/device';
 import { accountApi } from '../store/features/account';
@@ -83,7 +83,7 @@ export function SettingsScreen({ onEditProfile, onOpenBlocked, onOpenEnded, onBa
               role="link"
               title={title}
               trailing={<Icon name="open-outline" colour="muted" />}
-              onPress={() => Linking.openURL(url).catch(() => toast(`Couldn't open ${url}`, 'danger'))}
+              onPress={() => openOutside(url)}
             />
           ))}
         </Panel>

@@ -52,7 +52,9 @@ export default function MapCanvas({
     onMove ? centreOn(region) : map.current?.animateToRegion(region, reducedMotion ? 1 : 250),
   );
   const framed = JSON.stringify(region);
-  useEffect(() => frame(), [framed]);
+  // Until it is ready the map drops every command, and on iOS it would frame a view that has no size yet.
+  const [ready, setReady] = useState(false);
+  useEffect(() => (ready ? frame() : undefined), [ready, framed]);
 
   function moveTo(coordinate: LatLng) {
     if (!onMove) return;
@@ -62,6 +64,8 @@ export default function MapCanvas({
 
   return (
     <MapView
+      // Android reads the colour scheme only once.
+      key={scheme}
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
@@ -75,6 +79,7 @@ export default function MapCanvas({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
       onPress={({ nativeEvent }) => moveTo(nativeEvent.coordinate)}
       onPoiClick={({ nativeEvent }) => moveTo(nativeEvent.coordinate)}
       onRegionChangeComplete={(shown, { isGesture }) => {

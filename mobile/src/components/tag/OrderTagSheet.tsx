@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openOutside } from '../../services/adapters/outsideLinks';
 import { accountApi } from '../../store/features/account';
 import { Button, Column, Icon, Row, Sheet, Text } from '../ui';
 
@@ -15,7 +15,7 @@ export function OrderTagSheet({ visible, onClose }: { visible: boolean; onClose(
       visible={visible}
       title="Order a tag"
       onClose={onClose}
-      footer={shop && <Button title="Open Shop" icon="open-outline" onPress={() => Linking.openURL(shop)} />}
+      footer={shop && <Button title="Open Shop" icon="open-outline" onPress={() => openOutside(shop)} />}
     >
       <Text colour="secondary">A blank NFC tag from any shop will do. Here is what to look for.</Text>
       <Column gap="xs">

@@ -1,6 +1,6 @@
 import type { Point } from '@music-social/core';
-import { Linking, Platform } from 'react-native';
-import { toast } from '../toasts';
+import { Platform } from 'react-native';
+import { openOutside } from './outsideLinks';
 
 /** Hands the spot to the phone's own maps app, or to OpenStreetMap in a browser. */
 export function openDirections({ lat, lng }: Point, label: string): void {
@@ -11,5 +11,5 @@ export function openDirections({ lat, lng }: Point, label: string): void {
     android: `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
     default: `https://www.openstreetmap.org/directions?to=${lat},${lng}`,
   });
-  Linking.openURL(url).catch(() => toast('This phone has no maps app to give directions.', 'warning'));
+  openOutside(url, 'This phone has no maps app to give directions.');
 }

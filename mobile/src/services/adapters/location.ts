@@ -21,6 +21,8 @@ export async function locate({ ask = true, precise = false } = {}): Promise<
       (await Promise.race([
         Location.getCurrentPositionAsync({
           accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+          // Android would otherwise offer to turn location on, whenever it is off.
+          mayShowUserSettingsDialog: ask,
         }),
         // The library has no time-out of its own, and can hang indoors.
         new Promise<undefined>((resolve) => (timer = setTimeout(resolve, FIX_TIMEOUT))),

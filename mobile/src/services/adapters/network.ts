@@ -5,7 +5,11 @@ import { serverUrl } from './serverUrl';
 export function watchNetwork(onChange: (online: boolean) => void): () => void {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/reachable`,
-    reachabilityTest: async (response) => response.status === 204,
+    async reachabilityTest({ status }) {
+      // Android's own verdict on the internet overrides this test's, which NetInfo repeats only if it changes.
+      if (status === 204) onChange(true);
+      return status === 204;
+    },
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

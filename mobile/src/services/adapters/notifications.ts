@@ -26,7 +26,8 @@ async function toNative({ id, kind, title, body, target }: LocalNotification): P
     title: asText(title),
     body: asText(body),
     data: { ...target },
-    android: { channelId: kind, pressAction: { id: 'default' } },
+    // The status bar draws only an icon's outline. Expo makes this one from the monochrome launcher icon.
+    android: { channelId: kind, smallIcon: 'ic_launcher_monochrome', pressAction: { id: 'default' } },
   };
 }
 

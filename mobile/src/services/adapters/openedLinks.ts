@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 
 /** Reports the link that started the app, then each that brings it forward. Returns the function that stops it. */
 export function watchOpenedLinks(onLink: (url: string) => void): () => void {

@@ -218,13 +218,22 @@ test('clean-up runs once an hour however many nodes ask, and takes only what has
   expect(await ask()).toBe(true);
 });
 
-test('vacuuming lets a table reuse its space', async () => {
-  await sql`create table churn as select generate_series(1, 5000) n`.execute(db);
-  const sizes = [];
-  for (let round = 0; round < 4; round++) {
-    await sql`update churn set n = n + 1`.execute(db);
-    await vacuumEmbedded(db);
-    sizes.push((await sql`select pg_relation_size('churn')::int as size`.execute(db)).rows[0].size);
-  }
-  expect(sizes.at(-1)).toBeLessThanOrEqual(sizes[0] * 1.5);
-});
+test('vacuuming lets a table reuse its space, and passes over one that has barely changed', () =>
+  // Other connections report their changes only after a while.
+  db.connection().execute(async (one) => {
+    const valueOf = async (query) => (await query.execute(one)).rows[0].value;
+    await sql`create table churn with (autovacuum_enabled = false) as select generate_series(1, 5000) n`.execute(
+      one,
+    );
+    const sizes = [];
+    for (let round = 0; round < 4; round++) {
+      await sql`update churn set n = n + 1`.execute(one);
+      await vacuumEmbedded(one);
+      sizes.push(await valueOf(sql`select pg_relation_size('churn')::int as value`));
+    }
+    expect(sizes.at(-1)).toBeLessThanOrEqual(sizes[0] * 1.5);
+
+    await sql`delete from churn where n < 100`.execute(one);
+    await vacuumEmbedded(one);
+    expect(await valueOf(sql`select pg_stat_get_vacuum_count('churn'::regclass)::int as value`)).toBe(4);
+  }));

@@ -128,6 +128,13 @@ test("a circle's cells hold every point in it, at the poles and the date line to
   }
 });
 
+test('artists are suggested by an exact name, then a beginning, then a part', async () => {
+  const listings = ['The Quills', 'Quillon', 'Quillfeather', 'QUILLON', 'Quillon', 'Quill'];
+  for (const [day, artist] of listings.entries()) await add(artist, `2033-03-1${day}T20:00`);
+  const { items } = await ok(sam.get('/artists?q=quill'));
+  expect(items.map(({ name }) => name)).toEqual(['Quill', 'Quillon', 'Quillfeather', 'The Quills']);
+});
+
 test('search ignores case, accents and punctuation', async () => {
   const searches = { Björk: 'bjork', Dødheimsgard: 'dodheimsgard', 邓丽君: '丽君', '!!!': '!!!', '%': '%' };
   for (const artist of Object.keys(searches)) await add(artist, '2032-01-10T20:00');

@@ -54,6 +54,7 @@ create index on shows (venue_id, artist_key, starts_at);
 -- Long shows are indexed apart, so that finding what is still running looks back only hours for the rest.
 create index on shows (cell, (over_at - starts_at > interval '12 hours'), starts_at, id);
 create index on shows using gin (artist_key gin_trgm_ops);
+create index on shows (artist_key collate "C") include (artist);
 create index on shows (created_by);
 create index on shows (import_uid) where import_uid is not null;
 

@@ -43,6 +43,7 @@ export async function readDetail(pool: pg.Pool, viewerId: string, showId: string
   return row.show;
 }
 
+// `offset 0` has people looked up only as the page needs them. Joined, a crowd can be checked whole.
 const selectAttendees = prepared<
   Attendee & { ticket: string },
   [viewerId: string, showId: string, now: Date, after: string | undefined, strangersOnly: boolean]
@@ -50,7 +51,7 @@ const selectAttendees = prepared<
   'show-attendees',
   /* sql */ `
   select a.ticket, u.display_name as "displayName", photo_url(u.photo_id) as "photoUrl"
-  from attendance a join users u on u.id = a.user_id
+  from attendance a cross join lateral (select * from users where id = a.user_id offset 0) u
   where a.show_id = $2 and a.status <> 'interested'
     and a.ticket > coalesce($4::uuid, '00000000-0000-0000-0000-000000000000')
     and case

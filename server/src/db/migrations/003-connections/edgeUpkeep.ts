@@ -64,9 +64,9 @@ declare
     select key from unnest(old.artist_keys || new.artist_keys) key
     where (key = any(old.artist_keys)) <> (key = any(new.artist_keys)));
 begin
-  -- Every connection is held, so that the next statement sees a favourite that its other side has just added.
-  perform from connections where id = any(array(select connection_id from edges where member_id = new.id))
-  order by id for no key update;
+  -- People who add or drop the same artist take turns, so that the second sees what the first did.
+  perform pg_advisory_xact_lock(hashtext('favourite'), turn)
+  from (select distinct hashtext(key) & 63 as turn from unnest(changed) key order by 1) turns;
   perform recount_shared_artists(array(
     select connection_id from edges
     where member_id = new.id and (select artist_keys from users where id = peer_id) && changed));

@@ -3,10 +3,12 @@ import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { connect, ok } from '../../server/test/support/client';
 import { createAppStore } from '../src/store';
-import { api } from '../src/store/api';
+import { api, itemsOf } from '../src/store/api';
 import { networkChanged } from '../src/store/device';
 import { scanWrite } from '../src/store/features/connect';
 import { noteWrite } from '../src/store/features/people';
+import { pulseApi } from '../src/store/features/pulse';
+import { settingsApi } from '../src/store/features/settings';
 import { CACHE_BUDGET_BYTES } from '../src/store/offlineCache';
 import { selectOutbox } from '../src/store/outbox/slice';
 import { sessionLost, signedIn } from '../src/store/session';
@@ -131,4 +133,24 @@ test("a cache far too large is cut to fit Android's limits, and keeps the first 
     expect(api.endpoints[endpointName].select()(reopened.store.getState()).data.pages[0]).toEqual(pages[0]);
   }
   await reopened.stop();
+});
+
+test('a request that hangs does not keep Pulse empty after an Unblock', async () => {
+  const [ana, dee] = [await server.signUp('Ana'), await server.signUp('Dee')];
+  await connect(ana, dee);
+  await ok(dee.post('/posts', { kind: 'text', body: 'Still here' }));
+  await ok(ana.put(`/blocks/${dee.id}`));
+  await freshPhone(ana);
+  const { store, stop } = await start();
+  const { endpoints } = api.injectEndpoints({
+    endpoints: (build) => ({ hanging: build.query({ queryFn: () => new Promise(() => {}) }) }),
+  });
+  const posts = () => itemsOf(pulseApi.endpoints.pulse.select()(store.getState()).data);
+
+  await store.dispatch(pulseApi.endpoints.pulse.initiate());
+  expect(posts()).toEqual([]);
+  void store.dispatch(endpoints.hanging.initiate());
+  await store.dispatch(settingsApi.endpoints.unblock.initiate(dee.id));
+  await waitFor(() => expect(posts()).toMatchObject([{ body: 'Still here' }]));
+  await stop();
 });

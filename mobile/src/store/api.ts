@@ -27,6 +27,8 @@ export const api = createApi({
   tagTypes: TOPICS,
   // A screen opens on what is cached, and refreshes behind it.
   refetchOnMountOrArgChange: true,
+  // By default a refresh waits for every other request to end, and on a weak signal one may hang for long.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

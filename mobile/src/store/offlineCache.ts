@@ -1,6 +1,7 @@
 /** Keeps server replies for a start with no signal: everything but searches, within a fixed size. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Middleware } from '@reduxjs/toolkit';
-import { createTransform } from 'redux-persist';
+import type { Storage } from 'redux-persist';
 import { api } from './api';
 import type { JoinedPage } from './longList';
 
@@ -62,13 +63,13 @@ function fit(data: unknown, room: number): { data: unknown; bytes: number } | un
     : undefined;
 }
 
-// Lists come before details, which take an ID; then the most recently fetched.
-const isDetail = (entry: Entry) => Number(typeof entry.originalArgs === 'string');
+// People comes first, then other lists, then details, which take an ID. Among equals, the most recently fetched.
+const rank = ({ endpointName, originalArgs }: Entry) =>
+  endpointName === 'people' ? 0 : typeof originalArgs === 'string' ? 2 : 1;
 const byWorth = (a: Entry, b: Entry) =>
-  isDetail(a) - isDetail(b) || (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0);
+  rank(a) - rank(b) || (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0);
 
-function keepWithinBudget(queries: Queries): Queries {
-  const candidates = Object.entries(queries).filter((pair): pair is [string, Entry] => isKept(pair[1]));
+function keepWithinBudget(candidates: [string, Entry][]): Queries {
   const kept: Record<string, unknown> = {};
   let room = CACHE_BUDGET_BYTES;
   for (const [key, entry] of candidates.sort(([, a], [, b]) => byWorth(a, b))) {
@@ -83,9 +84,26 @@ function keepWithinBudget(queries: Queries): Queries {
   return kept as Queries;
 }
 
-export const boundedCache = createTransform(keepWithinBudget, (stored: Queries) => stored, {
-  whitelist: ['queries'],
-});
+/** Storage for the cache's unserialised state. Most refreshes change no data, and then it writes nothing. */
+export function createCacheStorage(): Storage {
+  let written: Map<string, unknown> | undefined;
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    async setItem(storageKey, { queries = {}, _persist }: { queries?: Queries; _persist?: object }) {
+      const entries = Object.entries(queries).filter((pair): pair is [string, Entry] => isKept(pair[1]));
+      if (entries.length === written?.size && entries.every(([key, { data }]) => written?.get(key) === data))
+        return;
+      written = new Map(entries.map(([key, { data }]) => [key, data]));
+      // redux-persist's own format, which it reads back by itself.
+      const parts = {
+        queries: JSON.stringify(keepWithinBudget(entries)),
+        _persist: JSON.stringify(_persist),
+      };
+      await AsyncStorage.setItem(storageKey, JSON.stringify(parts)).catch(() => (written = undefined));
+    },
+  };
+}
 
 const { removeQueryResult } = api.internalActions;
 

@@ -5,7 +5,7 @@ import { type PersistConfig, persistReducer } from 'redux-persist';
 import { vault } from '../services/adapters/vault';
 import { api } from './api';
 import { deviceSlice } from './device';
-import { boundedCache } from './offlineCache';
+import { createCacheStorage } from './offlineCache';
 import { outboxSlice } from './outbox/slice';
 import { secretsSlice, sessionSlice } from './session';
 
@@ -31,5 +31,10 @@ export const createReducer = () =>
     secrets: saved('secrets', secretsSlice.reducer, { storage: vault }),
     device: saved('device', deviceSlice.reducer, { blacklist: ['online', 'linkHeld'] }),
     outbox: saved('outbox', outboxSlice.reducer),
-    api: saved('cache', api.reducer, { whitelist: ['queries'], transforms: [boundedCache], throttle: 500 }),
+    api: saved('cache', api.reducer, {
+      whitelist: ['queries'],
+      storage: createCacheStorage(),
+      serialize: false,
+      throttle: 500,
+    }),
   });

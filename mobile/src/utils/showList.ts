@@ -39,10 +39,10 @@ export interface DayHeading {
   date?: string;
 }
 
-function headingOf(show: Show, now: number): DayHeading {
+function headingOf(show: Show, now: number, labelOf: typeof dayLabel): DayHeading {
   const tonight = nightOf(venueNow(show.startsAt, now));
-  if (isTonight(show, now)) return { title: 'Tonight', date: dayLabel(tonight) };
-  const date = dayLabel(show.startsAt);
+  if (isTonight(show, now)) return { title: 'Tonight', date: labelOf(tonight) };
+  const date = labelOf(show.startsAt);
   const tomorrow = shiftDate(venueDate(venueNow(show.startsAt, now)), 1);
   return venueDate(show.startsAt) === tomorrow ? { title: 'Tomorrow', date } : { title: date };
 }
@@ -52,8 +52,15 @@ export type ListEntry =
 
 export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
   let current: string | undefined;
+  // Formatting a date is slow, and a night's shows share one.
+  const labels = new Map<string, string>();
+  function labelOf(time: string) {
+    const label = labels.get(venueDate(time)) ?? dayLabel(time);
+    labels.set(venueDate(time), label);
+    return label;
+  }
   return shows.flatMap((show) => {
-    const heading = headingOf(show, now);
+    const heading = headingOf(show, now, labelOf);
     const opensDay = heading.title !== current;
     current = heading.title;
     return [...(opensDay ? [{ key: `before ${show.id}`, heading }] : []), { key: show.id, heading, show }];

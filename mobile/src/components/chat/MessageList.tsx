@@ -46,6 +46,7 @@ export function MessageList({ connectionId, thread, unsent, onReport, ref }: Mes
       data={rows}
       renderItem={renderRow}
       initialNumToRender={20}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
       contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import {
   MINUTE,
   type Page,
 } from '@music-social/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, original } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { longList } from '../longList';
 import { defineWrite } from '../outbox/writes';
@@ -50,11 +50,18 @@ export const selectCachedConnections = createSelector(
   },
 );
 
-/** Changes the cached list in place, which spares fetching its every page again. */
+/** Changes the cached list without asking the server. `edit` may replace rows, but not alter them. */
 export const editPeople =
   (edit: (pages: Page<ConnectionRow>[]) => void): Thunk =>
   (dispatch, getState) => {
-    dispatch(peopleApi.util.updateQueryData('people', EVERYONE, ({ pages }) => edit(pages)));
+    dispatch(
+      peopleApi.util.updateQueryData('people', EVERYONE, (list) => {
+        // Searching a draft would make a proxy of each of thousands of rows.
+        const pages = (original(list) ?? list).pages.map((page) => ({ ...page, items: [...page.items] }));
+        edit(pages);
+        list.pages = pages;
+      }),
+    );
     // A reply on its way may be older than this change.
     const { isLoading, data } = selectEveryone(getState());
     if (isLoading || !data) dispatch(api.util.invalidateTags(['Connections']));
@@ -78,8 +85,10 @@ export const connectionReceived =
     dispatch(cacheDetail(connection));
     dispatch(
       editPeople((pages) => {
-        const listed = pages.flatMap(({ items }) => items).find((other) => other.id === id);
-        if (listed && !justMet) return void Object.assign(listed, row);
+        for (const { items } of justMet ? [] : pages) {
+          const place = items.findIndex((other) => other.id === id);
+          if (place >= 0) return void (items[place] = row);
+        }
         dropRow(pages, person.id);
         pages[0]?.items.unshift(row);
       }),

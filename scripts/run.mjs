@@ -6,6 +6,7 @@ import { buildServer, buildWeb, install, run } from './steps.mjs';
 const [task, ...args] = process.argv.slice(2);
 
 const build = () => Promise.all([buildServer(), buildWeb()]);
+const installChrome = () => findChrome() || run('playwright install chromium');
 
 /** Runs the built command in this process, so that signals reach it. */
 async function cli(...words) {
@@ -57,6 +58,7 @@ const TASKS = {
   },
   async bench() {
     await Promise.all([install('bench'), buildServer()]);
+    if (args.some((word) => word.endsWith('app'))) await Promise.all([buildWeb(), installChrome()]);
     await run(`tsx bench/main.ts ${args.join(' ')}`);
   },
   async screenshots() {
@@ -69,7 +71,7 @@ const TASKS = {
   },
   async test() {
     await build();
-    if (!findChrome()) await run('playwright install chromium');
+    await installChrome();
     for (const script of ['lint', 'types', 'test:api', 'test:app', 'test:browser'])
       await run(`npm run ${script}`);
   },

@@ -1,3 +1,5 @@
+import type { Member } from '../../server/test/support/client';
+
 const saved = (state: object) =>
   JSON.stringify(
     Object.fromEntries(Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)])),
@@ -15,7 +17,7 @@ export function savedSession({
   email,
   city,
   settings,
-}) {
+}: Member) {
   const me = { id, handle, displayName, photoUrl, bio, favouriteArtists, email, city, settings };
   return { 'saved.session': saved({ accountId: id, me }), 'saved.secrets': saved({ token }) };
 }

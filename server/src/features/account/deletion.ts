@@ -38,16 +38,16 @@ async function reduceConnectionsToChats(trx: Db, userId: string) {
 }
 
 /** Copies of what they wrote go. What they reported stays for the operator, without their words. */
-async function forgetReports(trx: Db, userId: string) {
-  await trx.deleteFrom('reports').where('author_id', '=', userId).where('subject', '<>', 'show').execute();
-  await trx.updateTable('reports').set({ details: null }).where('reporter_id', '=', userId).execute();
-}
+const forgetReports = (trx: Db, userId: string) =>
+  sql`with copies as (delete from reports where author_id = ${userId} and subject <> 'show' returning id)
+    update reports set details = null where reporter_id = ${userId} and id not in (table copies)`.execute(
+    trx,
+  );
 
-/** Deletes the records that name someone only by their email. */
-export async function forgetAddress(db: Db, email: string): Promise<void> {
-  await db.deleteFrom('emailed_codes').where('email', '=', email).execute();
-  await db.deleteFrom('pending_connections').where('visitor_email', '=', email).execute();
-}
+/** Deletes the records that name someone only by their email. A claimed one goes with their account. */
+export const forgetAddress = (db: Db, email: string) =>
+  sql`with codes as (delete from emailed_codes where email = ${email})
+    delete from pending_connections where visitor_email = ${email} and claimed_by is null`.execute(db);
 
 /** Resolves to who must be told, or to nothing if the account is already gone. */
 async function erase(trx: Db, id: string) {
@@ -60,7 +60,11 @@ async function erase(trx: Db, id: string) {
   if (!account) return undefined;
   await lockEverything(trx, id);
 
-  const edges = await trx.selectFrom('edges').selectAll().where('member_id', '=', id).execute();
+  const edges = await trx
+    .selectFrom('edges')
+    .select(['peer_id', 'connection_id'])
+    .where('member_id', '=', id)
+    .execute();
   const hosted = await wholeMeetups(trx).where('m.creator_id', '=', id).execute();
   const invitations = await trx
     .selectFrom('meetup_invites')
@@ -75,9 +79,11 @@ async function erase(trx: Db, id: string) {
   await trx.deleteFrom('accounts').where('id', '=', id).execute();
 
   const leftIds = invitations.map(({ meetup_id }) => meetup_id);
-  const left = await wholeMeetups(trx)
-    .where(sql<boolean>`m.id = any(${leftIds})`)
-    .execute();
+  const left = leftIds.length
+    ? await wholeMeetups(trx)
+        .where(sql<boolean>`m.id = any(${leftIds})`)
+        .execute()
+    : [];
   return { edges, hosted, left };
 }
 

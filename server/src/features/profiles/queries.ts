@@ -28,12 +28,12 @@ export async function findMe(db: Db, userId: string): Promise<Me | undefined> {
 }
 
 /** A suspended account has no public profile. */
-export async function findProfile(db: Db, handle: string): Promise<Profile | undefined> {
+export async function findProfile(db: Db, by: 'id' | 'handle', value: string): Promise<Profile | undefined> {
   const row = await db
     .selectFrom('users')
     .innerJoin('accounts', 'accounts.id', 'users.id')
     .select(profile)
-    .where('handle', '=', handle)
+    .where(`users.${by}`, '=', value)
     .where('suspended_at', 'is', null)
     .executeTakeFirst();
   return row?.profile;

@@ -81,7 +81,7 @@ export const profileRoutes: Routes = (app, services) => {
     },
     async ({ params }) => {
       const wanted = handle.safeParse(params.handle);
-      const profile = wanted.success && (await findProfile(db, wanted.data));
+      const profile = wanted.success && (await findProfile(db, 'handle', wanted.data));
       if (!profile) throw notFound('person');
       return profile;
     },

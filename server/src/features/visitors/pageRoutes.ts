@@ -32,9 +32,7 @@ export const pageRoutes: Routes = async (app, services) => {
   await app.register(import('@fastify/formbody'));
 
   async function ownerBy(column: 'id' | 'handle', value: string | undefined) {
-    const user =
-      value && (await db.selectFrom('users').select('handle').where(column, '=', value).executeTakeFirst());
-    const profile = user && (await findProfile(db, user.handle));
+    const profile = value && (await findProfile(db, column, value));
     if (!profile) throw notFound('person');
     return profile;
   }

@@ -36,6 +36,7 @@ test('a mutual scan is celebrated as one meeting, and leads to a meetup at the n
 
   await button(page, 'Plan Meetup').click();
   const offer = page.getByRole('checkbox', { name: /^Meet at Big Thief/ });
+  await offer.waitFor();
   await checkScreen(page, 'meetup-offer');
   await field(page, 'Title').fill('Warm-up');
   await button(page, 'Choose a Spot').click();

@@ -65,7 +65,10 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
         )}
         empty={
           queued.length ? null : (
-            <EmptyState icon="shield-checkmark-outline" message="You haven't blocked anyone." />
+            <EmptyState
+              icon="shield-checkmark-outline"
+              message="You haven't blocked anyone. You can do that from a connection's page."
+            />
           )
         }
       />

@@ -8,6 +8,7 @@ import { ReportSheet } from '../components/ReportSheet';
 import {
   AskSheet,
   Avatar,
+  Column,
   EmptyState,
   ErrorText,
   IconButton,
@@ -20,6 +21,7 @@ import { useChat } from '../hooks/useChat';
 import { asFailure } from '../services/http';
 import { chatApi, messageWrite } from '../store/features/chat';
 import { useAppDispatch, useMe } from '../store/hooks';
+import { space } from '../theme';
 import { emptyThread } from '../utils/thread';
 
 interface ChatScreenProps {
@@ -89,9 +91,11 @@ export function ChatScreen({ connectionId, inView, onOpenPerson, onBack }: ChatS
           onReport={setReported}
         />
       ) : (
-        <Loaded query={query}>
-          {() => <EmptyState icon="chatbubbles-outline" message="No messages yet. Say hello." />}
-        </Loaded>
+        <Column style={{ paddingHorizontal: space.gutter }}>
+          <Loaded query={query}>
+            {() => <EmptyState icon="chatbubbles-outline" message="No messages yet. Say hello." />}
+          </Loaded>
+        </Column>
       )}
       <ReportSheet
         target={reported ? { subject: 'message', id: reported } : undefined}

@@ -15,12 +15,14 @@ import { useNotices } from '../hooks/useNotices';
 import { useTagListener } from '../hooks/useTagListener';
 import { openCameraSettings } from '../services/adapters/cameraSettings';
 import { shareLink } from '../services/adapters/sharing';
+import { asFailure } from '../services/http';
 import { connectApi, scanWrite } from '../store/features/connect';
 import { useAppSelector } from '../store/hooks';
 import { space } from '../theme';
 
 /** On a phone less tall than this, notices and queued scans take a line each. */
 const ROOMY_HEIGHT = 720;
+const NO_CODE = "Couldn't get your code. Try again, or scan theirs.";
 
 interface ConnectScreenProps {
   focused: boolean;
@@ -52,6 +54,7 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
   const [taken, setTaken] = useState(0);
   const room = inView - taken - space.sm;
 
+  const error = keyQuery.error && { ...asFailure(keyQuery.error), message: NO_CODE };
   const footer = (
     <>
       {camera === 'denied' && (
@@ -88,7 +91,10 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
             <Notices folded={short} onOpenConnection={onOpenConnection} />
             <ScanQueue brief={short || Boolean(noticeId)} />
           </View>
-          <Loaded query={{ ...keyQuery, currentData: code }} skeleton={<Skeleton count={1} height={356} />}>
+          <Loaded
+            query={{ ...keyQuery, currentData: code, error }}
+            skeleton={<Skeleton count={1} height={356} />}
+          >
             {(link) => <MyCode link={link} showing={showing} room={room} />}
           </Loaded>
         </View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '../components/connect/Celebration';
 import { UpcomingMeetups } from '../components/meetups/UpcomingMeetups';
+import { PartMissing } from '../components/PartMissing';
 import { Meetings } from '../components/people/Meetings';
 import { PartingSheet } from '../components/people/PartingSheet';
 import { PrivateNote } from '../components/people/PrivateNote';
@@ -19,6 +20,7 @@ import {
   Row,
   Screen,
   Section,
+  Skeleton,
   Text,
 } from '../components/ui';
 import { useHiddenPeople, usePeople } from '../hooks/usePeople';
@@ -118,6 +120,15 @@ export function ConnectionScreen({
             Favourites you have in common, and artists you both saw, appear here.
           </Text>
         )}
+        {!detail &&
+          (query.isError ? (
+            <PartMissing
+              message="Couldn’t load the rest of their profile or your note."
+              onRetry={query.refetch}
+            />
+          ) : (
+            <Skeleton count={1} height={26} />
+          ))}
         {Boolean(detail?.sharedArtists.length) && (
           <Inline wrap style={styles.artists}>
             {detail?.sharedArtists.map((artist) => (
@@ -127,17 +138,7 @@ export function ConnectionScreen({
         )}
       </Section>
       <Meetings connection={known} onOpenShow={onOpenShow} />
-      {detail ? (
-        <PrivateNote connection={detail} />
-      ) : (
-        query.isError && (
-          <EmptyState
-            icon="cloud-offline-outline"
-            message="Couldn’t load the rest of their profile or your note."
-            action={{ title: 'Try Again', onPress: query.refetch }}
-          />
-        )
-      )}
+      {detail && <PrivateNote connection={detail} />}
       <UpcomingMeetups personId={person.id} onOpen={onOpenMeetup} />
       <View>
         <Row

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { SpotMap } from '../components/map/SpotMap';
 import { Guests } from '../components/meetups/Guests';
 import { CalendarButton, CancelButton, RsvpButtons } from '../components/meetups/MeetupActions';
 import { standingOf } from '../components/meetups/standing';
 import { WayThere } from '../components/meetups/WayThere';
+import { ShowArt, ShowThumb } from '../components/shows/ShowArt';
 import {
   Badge,
   Button,
@@ -19,6 +21,7 @@ import {
 import { useMeetup } from '../hooks/useMeetups';
 import { useNow } from '../hooks/useNow';
 import { shareLink } from '../services/adapters/sharing';
+import { radius } from '../theme';
 import { placeTimeLabel } from '../utils/placeTime';
 
 interface MeetupScreenProps {
@@ -62,6 +65,7 @@ export function MeetupScreen({ id, onEdit, onOpenShow, onBack }: MeetupScreenPro
           const { show } = meetup;
           return (
             <>
+              <ShowArt artist={show?.artist ?? meetup.title} aspect={3.6} style={styles.art} />
               <Column>
                 <Badge {...standingOf(meetup, now)} />
                 <Text variant="title">{meetup.title}</Text>
@@ -84,18 +88,20 @@ export function MeetupScreen({ id, onEdit, onOpenShow, onBack }: MeetupScreenPro
               )}
               <Section title="Where">
                 <Text variant="subheading">{meetup.placeLabel}</Text>
-                <SpotMap height={180} pins={[{ id, lat: meetup.lat, lng: meetup.lng, label: '' }]} />
+                <SpotMap height={160} pins={[{ id, lat: meetup.lat, lng: meetup.lng, label: '' }]} />
                 {open && <WayThere meetup={meetup} />}
-                {show && (
+              </Section>
+              {show && (
+                <Section title="The show">
                   <Row
                     title={show.artist}
                     details={[show.venueName]}
-                    leading={<Icon name="musical-notes-outline" />}
-                    trailing={<Icon name="chevron-forward" colour="muted" />}
+                    leading={<ShowThumb artist={show.artist} />}
+                    trailing={<Icon name="chevron-forward" size={16} colour="muted" />}
                     onPress={() => onOpenShow(show.id)}
                   />
-                )}
-              </Section>
+                </Section>
+              )}
               <Guests meetup={meetup} editable={open && hosting} />
               {hosting && Date.parse(meetup.endsAt) > now && <CancelButton meetup={meetup} />}
             </>
@@ -105,3 +111,5 @@ export function MeetupScreen({ id, onEdit, onOpenShow, onBack }: MeetupScreenPro
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ art: { height: 96, borderRadius: radius.lg } });

@@ -3,6 +3,7 @@ import type { City, Show } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CityPicker } from '../components/shows/CityPicker';
+import { ShowThumb } from '../components/shows/ShowArt';
 import {
   Badge,
   Button,
@@ -71,6 +72,7 @@ export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddS
           return (
             <Row
               title={show.artist}
+              leading={<ShowThumb artist={show.artist} />}
               details={[where]}
               label={`Mark as attended: ${show.artist}, ${where}`}
               trailing={

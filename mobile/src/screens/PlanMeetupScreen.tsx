@@ -8,9 +8,10 @@ import { MeetupForm } from '../components/meetups/MeetupForm';
 import { Loaded, type QueryState, Screen, Skeleton } from '../components/ui';
 import { useMeetup } from '../hooks/useMeetups';
 import { useNow } from '../hooks/useNow';
+import { selectListedShow } from '../store/features/plans';
 import { showsApi } from '../store/features/shows';
 import { around, spotsApi } from '../store/features/spots';
-import { useMe } from '../store/hooks';
+import { useAppSelector, useMe } from '../store/hooks';
 import { meetupAt, suggestedTimes } from '../utils/meetupTimes';
 
 interface Ways {
@@ -38,7 +39,9 @@ export function PlanMeetupScreen({
   const [id] = useState(() => randomUUID());
   const showQuery = showsApi.useShowQuery(showId ?? skipToken);
   const homeClock = spotsApi.useSpotClockQuery(showId ? skipToken : around(city));
-  const show = showQuery.currentData;
+  const show = useAppSelector(
+    (state) => showQuery.currentData ?? (showId ? selectListedShow(state, showId) : undefined),
+  );
   if (showId && !show) return <Waiting title={title} query={showQuery} onClose={ways.onClose} />;
   if (homeClock.isLoading) return <Waiting title={title} query={homeClock} onClose={ways.onClose} />;
 

@@ -54,7 +54,7 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
           {!over && !show.cancelled && (
             <Button
               title="Plan Meetup"
-              icon="people"
+              icon="people-outline"
               look="outlined"
               size="small"
               style={styles.grow}
@@ -63,7 +63,7 @@ function Overview({ show, now, ...ways }: Ways & { show: KnownShow; now: number 
           )}
           <Button
             title="Directions"
-            icon="navigate"
+            icon="navigate-outline"
             look="outlined"
             size="small"
             style={styles.grow}
@@ -166,7 +166,7 @@ export function ShowScreen({ id, onBack, ...ways }: Ways & { id: string; onBack(
 }
 
 const styles = StyleSheet.create({
-  overview: { paddingTop: space.xs },
+  overview: { paddingVertical: space.xs },
   grow: { flexGrow: 1 },
   list: { paddingBottom: space.lg },
 });

@@ -1,4 +1,5 @@
 import { type Connection, HOUR, type Meeting } from '@music-social/core';
+import { isolated } from './words';
 
 const ONE_NIGHT = 12 * HOUR;
 const NAMED_ARTISTS = 3;
@@ -28,7 +29,7 @@ export function latestShow({ shows, meetings }: Pick<Connection, 'shows' | 'meet
 /** `You share Björk, Low and Bicep` */
 export function sharedTaste(artists: string[]): string | undefined {
   if (!artists.length) return undefined;
-  const names = artists.slice(0, NAMED_ARTISTS);
+  const names = artists.slice(0, NAMED_ARTISTS).map(isolated);
   const last = artists.length > names.length ? `${artists.length - names.length} more` : names.pop();
   return `You share ${names.length ? `${names.join(', ')} and ` : ''}${last}`;
 }

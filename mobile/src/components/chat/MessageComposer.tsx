@@ -23,7 +23,7 @@ export function MessageComposer({ draftKey, onSend }: { draftKey: string; onSend
   });
 
   return (
-    <Inline style={styles.row}>
+    <Inline>
       <Column grow>
         <FormField
           control={control}
@@ -43,7 +43,6 @@ export function MessageComposer({ draftKey, onSend }: { draftKey: string; onSend
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
   input: { minHeight: 49, maxHeight: 140 },
-  send: { alignItems: 'center', marginTop: 4, borderRadius: radius.pill },
+  send: { alignItems: 'center', borderRadius: radius.pill },
 });

@@ -32,7 +32,9 @@ export function Celebration({ connection, headline, large, children }: Celebrati
           {show && (
             <Inline style={styles.show}>
               <ShowThumb artist={show.artist} size={24} />
-              <Text variant="label">At {show.artist}</Text>
+              <Text variant="label" style={styles.artist}>
+                At {show.artist}
+              </Text>
             </Inline>
           )}
           {taste && (
@@ -50,5 +52,6 @@ export function Celebration({ connection, headline, large, children }: Celebrati
 const styles = StyleSheet.create({
   card: { padding: space.md, paddingBottom: space.sm, overflow: 'hidden' },
   large: { gap: space.md, paddingTop: space.lg, paddingBottom: space.lg },
+  artist: { minWidth: 0 },
   show: { justifyContent: 'center', gap: 8 },
 });

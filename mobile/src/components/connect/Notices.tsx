@@ -8,13 +8,13 @@ import { seeNotice } from '../../store/features/notices';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { space, useTheme } from '../../theme';
 import { metBefore } from '../../utils/meetings';
-import { counted, dotted } from '../../utils/words';
+import { counted, dotted, isolated } from '../../utils/words';
 import { PartingSheet } from '../people/PartingSheet';
 import { AvatarStack, Button, Card, Column, Entrance, Icon, IconButton, Inline, Press, Text } from '../ui';
 import { Celebration } from './Celebration';
 
 const headlineOf = ({ person: { displayName }, meetings }: Connection) =>
-  metBefore(meetings) ? `You met ${displayName} again` : `${displayName} connected with you`;
+  metBefore(meetings) ? `You met ${displayName} again` : `${isolated(displayName)} connected with you`;
 
 interface NoticeProps {
   connection: Connection;

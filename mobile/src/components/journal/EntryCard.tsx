@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { calendarDay, dayLabel } from '../../utils/placeTime';
 import { counted } from '../../utils/words';
+import { ShowArt } from '../shows/ShowArt';
 import { Avatar, Button, Card, Column, IconButton, Inline, Press, Text } from '../ui';
 
 const PEOPLE_AT_FIRST = 6;
@@ -35,7 +36,8 @@ export function EntryCard({ entry: { show, people }, onOpenShow, onOpenPerson, o
         <View style={[styles.line, { backgroundColor: colours.divider }]} />
       </View>
       <Card style={styles.card}>
-        <Inline gap="xs">
+        <ShowArt artist={show.artist} aspect={6} style={styles.art} />
+        <Inline gap="xs" style={styles.heading}>
           <Press
             label={`${show.artist}, ${show.venueName}, ${dayLabel(show.startsAt)}`}
             onPress={onOpenShow}
@@ -96,12 +98,14 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     marginBottom: space.sm,
-    paddingVertical: 14,
-    paddingLeft: 16,
-    paddingRight: 4,
+    padding: 0,
+    paddingBottom: 14,
+    overflow: 'hidden',
   },
+  art: { height: 48 },
+  heading: { paddingLeft: 14, paddingRight: 4 },
   show: { flex: 1 },
-  people: { paddingRight: 12 },
+  people: { paddingHorizontal: 14 },
   faces: { gap: 6 },
   name: { minWidth: 0 },
   person: {

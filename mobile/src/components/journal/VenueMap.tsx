@@ -7,7 +7,7 @@ import { counted, dotted } from '../../utils/words';
 import { SpotMap } from '../map/SpotMap';
 import { Icon, PagedList, Row } from '../ui';
 
-const [SMALLEST_PIN, LARGEST_PIN] = [14, 44];
+const [SMALLEST_PIN, LARGEST_PIN] = [14, 36];
 
 const tally = ({ showCount, peopleCount }: JournalVenue) =>
   dotted(counted(showCount, 'show'), `${counted(peopleCount, 'person', 'people')} met`);
@@ -21,7 +21,7 @@ export function VenueMap({ empty, onChoose }: { empty: ReactElement; onChoose(ve
     id: entry.venue.id,
     lat: entry.venue.lat,
     lng: entry.venue.lng,
-    label: dotted(entry.venue.name, `${entry.peopleCount} met`),
+    label: entry.venue.name,
     // The eye compares areas, not widths.
     size: SMALLEST_PIN + (LARGEST_PIN - SMALLEST_PIN) * Math.sqrt(entry.peopleCount / most),
   }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { asFailure } from '../../services/http';
 import { meetupsApi } from '../../store/features/meetups';
 import { useMe } from '../../store/hooks';
-import { AskSheet, Avatar, Badge, Button, ErrorText, IconButton, Row, Section, Sheet } from '../ui';
+import { AskSheet, Avatar, Button, ErrorText, IconButton, Row, Section, Sheet, Text } from '../ui';
 import { GuestChooser } from './GuestChooser';
 import { ANSWERS } from './standing';
 
@@ -46,20 +46,16 @@ export function Guests({
   return (
     <Section title={`Who · ${invites.filter(({ rsvp }) => rsvp === 'yes').length + 1} going`}>
       <View>
-        <Row
-          title={nameOf(creator)}
-          leading={<Avatar person={creator} size={36} />}
-          beneath={<Badge title="Host" />}
-        />
+        <Row title={nameOf(creator)} leading={<Avatar person={creator} size={36} />} details={['Host']} />
         {invites.map(({ person, rsvp }) => (
           <Row
             key={person.id}
             title={nameOf(person)}
             leading={<Avatar person={person} size={36} />}
             beneath={
-              <View aria-live="polite">
-                <Badge {...ANSWERS[rsvp]} />
-              </View>
+              <Text variant="small" colour={ANSWERS[rsvp].colour} aria-live="polite">
+                {ANSWERS[rsvp].title}
+              </Text>
             }
             action={
               editable && (
@@ -78,7 +74,8 @@ export function Guests({
         <Button
           title="Invite More"
           icon="person-add-outline"
-          look="bare"
+          look="outlined"
+          size="small"
           onPress={() => setSheet('invite')}
         />
       )}

@@ -33,7 +33,7 @@ export interface MeetupFormProps {
   title: string;
   draft: Partial<MeetupDraft> & Pick<MeetupDraft, 'startsAt' | 'endsAt'>;
   editing?: Meetup;
-  show?: Pick<ShowDetail, 'artist' | 'venueName' | 'lat' | 'lng' | 'connectionsGoing'>;
+  show?: Show & Partial<ShowDetail>;
   onSaved(id: string): void;
   onClose(): void;
 }
@@ -75,7 +75,10 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
 
   const suggested = [
     ...usePeople().filter(({ person }) => first.inviteeIds?.includes(person.id)),
-    ...(show?.connectionsGoing ?? []).map((person) => ({ person, reason: 'Going to this show' })),
+    ...(show?.connectionsGoing ?? show?.faces ?? []).map((person) => ({
+      person,
+      reason: 'Going to this show',
+    })),
   ];
   const zone = clock && zoneLabel({ startsAt: clock.now, timeZone: clock.timeZone });
 

@@ -80,6 +80,7 @@ export function VisitorSheet({ visitor, visible, onClose }: VisitorSheetProps) {
               icon="trash-outline"
               look="bareDestructive"
               size="small"
+              style={kept && { paddingLeft: 0 }}
               onPress={() => setConfirming(true)}
             />
           </Inline>

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useDebounced } from '../../hooks/useDebounced';
 import { accountApi } from '../../store/features/account';
+import { useAppSelector } from '../../store/hooks';
 import { CitySheet } from '../CitySheet';
 import { ChoiceField, FormField } from '../ui';
 import { ArtistsField } from './ArtistsField';
@@ -47,6 +48,7 @@ export function ProfileFields({
   const artists = useController({ control, name: 'favouriteArtists' });
 
   const wanted = handle.safeParse(useDebounced(typedHandle)).data;
+  const own = useAppSelector(({ session }) => session.me?.handle) === wanted;
   const available = accountApi.useHandleAvailabilityQuery({ q: wanted ?? '' }, { skip: !wanted }).currentData
     ?.available;
 
@@ -68,7 +70,7 @@ export function ProfileFields({
         autoCapitalize="none"
         autoCorrect={false}
         error={available === false ? 'That handle is taken. Try another.' : undefined}
-        hint={available ? `@${wanted} is available.` : '3 to 20 letters, digits or underscores.'}
+        hint={available && !own ? `@${wanted} is available.` : '3 to 20 letters, digits or underscores.'}
       />
       <ChoiceField
         label="Home city"

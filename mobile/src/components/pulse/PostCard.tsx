@@ -5,20 +5,20 @@ import { StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { dayLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
-import { Avatar, Card, Column, Icon, type IconName, Inline, Press, Text } from '../ui';
+import { ShowThumb } from '../shows/ShowArt';
+import { Avatar, Card, Column, Inline, Press, Text } from '../ui';
 
 interface MusicProps {
-  icon: IconName;
   caption: string;
   title: string;
   detail?: string | null;
 }
 
-function Music({ icon, caption, title, detail }: MusicProps) {
+function Music({ caption, title, detail }: MusicProps) {
   const { colours } = useTheme();
   return (
     <Inline style={[styles.music, { backgroundColor: colours.field }]}>
-      <Icon name={icon} size={24} colour="accent" />
+      <ShowThumb artist={title} size={56} />
       <Column grow style={styles.tight}>
         <Text variant="caption" colour="accent">
           {caption}
@@ -50,7 +50,7 @@ export function PostCard({ post, now, action, onOpenShow, children }: PostCardPr
   const where = show && dotted(show.venueName, dayLabel(show.startsAt));
   return (
     <Column testID="post" style={styles.post}>
-      <Card>
+      <Card style={styles.card}>
         <Inline>
           <Avatar person={author} size={36} />
           <Column grow style={styles.tight}>
@@ -62,12 +62,10 @@ export function PostCard({ post, now, action, onOpenShow, children }: PostCardPr
           {action}
         </Inline>
         {body ? <Text>{body}</Text> : null}
-        {kind === 'listening' && artist && (
-          <Music icon="headset-outline" caption="Now listening" title={artist} detail={track} />
-        )}
+        {kind === 'listening' && artist && <Music caption="Now listening" title={artist} detail={track} />}
         {show && (
           <Press label={`Next show: ${show.artist}, ${where}`} onPress={() => onOpenShow(show.id)}>
-            <Music icon="ticket-outline" caption="Next show" title={show.artist} detail={where} />
+            <Music caption="Next show" title={show.artist} detail={where} />
           </Press>
         )}
         {kind === 'next_show' && !show && <Text colour="muted">This show is no longer listed.</Text>}
@@ -79,6 +77,7 @@ export function PostCard({ post, now, action, onOpenShow, children }: PostCardPr
 
 const styles = StyleSheet.create({
   post: { paddingBottom: space.sm },
-  music: { gap: 14, padding: 14, borderRadius: radius.sm },
+  card: { padding: 14 },
+  music: { gap: 12, padding: space.sm, borderRadius: radius.md },
   tight: { gap: 0 },
 });

@@ -46,7 +46,7 @@ export function PostComposer({ onOpenMine }: { onOpenMine(): void }) {
 
   return (
     <Column>
-      <Inline wrap gap="xs">
+      <Inline wrap style={{ columnGap: 8, rowGap: 0 }}>
         {KINDS.map(([value, title]) => (
           <Chip
             key={value}
@@ -101,6 +101,7 @@ export function PostComposer({ onOpenMine }: { onOpenMine(): void }) {
           title={dotted('Your Posts', unsent > 0 && `${unsent} not sent`)}
           look="bare"
           size="small"
+          style={{ paddingHorizontal: 0 }}
           onPress={onOpenMine}
         />
         <Button title="Post" size="small" icon="arrow-up" onPress={post} />

@@ -52,6 +52,7 @@ export function PlanBar({ show, now }: { show: Show; now: number }) {
           const invites = !show.myStatus && isCounted(status);
           const ink = checked ? 'onFill' : invites ? 'accent' : 'secondary';
           const edge = colours[checked || invites ? 'accent' : 'border'];
+          const fill = checked ? edge : invites ? colours.accentTint : undefined;
           return (
             <Press
               key={title}
@@ -60,7 +61,7 @@ export function PlanBar({ show, now }: { show: Show; now: number }) {
               aria-checked={checked}
               haptic="choice"
               onPress={() => choose(status)}
-              style={[styles.choice, { borderColor: edge, backgroundColor: checked ? edge : undefined }]}
+              style={[styles.choice, { borderColor: edge, backgroundColor: fill }]}
             >
               {icon && (checked || !show.myStatus) && (
                 <Icon name={checked ? 'checkmark' : icon} size={18} colour={ink} />

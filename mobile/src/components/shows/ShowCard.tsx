@@ -37,7 +37,9 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
   const count = show.goingCount > 0 && goingLabel(show, now);
   const crowd = dotted(facesLabel(show), count);
   const state = stateOf(show, now);
-  const plan = show.myStatus && STATUS_TITLES[show.myStatus];
+  // Meeting someone there marks a show attended while it is still on.
+  const status = show.myStatus === 'attended' && showPhase(show, now) !== 'over' ? 'going' : show.myStatus;
+  const plan = status && STATUS_TITLES[status];
   const label = [show.artist, where, placeTimeLabel(show), state, crowd, plan && `You: ${plan}`];
   return (
     <Card label={label.filter(Boolean).join(', ')} onPress={onPress} featured style={styles.card}>
@@ -62,7 +64,7 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
             {count}
           </Text>
           <View>
-            <PlanBadge status={show.myStatus} />
+            <PlanBadge status={status} />
           </View>
         </Inline>
       ) : null}

@@ -7,7 +7,8 @@ import { itemsOf } from '../../store/api';
 import { showsApi } from '../../store/features/shows';
 import { dotted } from '../../utils/words';
 import { CitySheet } from '../CitySheet';
-import { Button, ChoiceField, Column, Field, Icon, Loaded, Row, Skeleton } from '../ui';
+import { PartMissing } from '../PartMissing';
+import { Button, ChoiceField, Column, Field, Icon, Row, Skeleton } from '../ui';
 import { NewVenue } from './NewVenue';
 
 const STEP = 8;
@@ -70,21 +71,21 @@ export function VenueField({ venue, startCity, error, onChange }: VenueFieldProp
       )}
       {q && !adding ? (
         <View>
-          <Loaded query={query} skeleton={<Skeleton count={1} height={40} />}>
-            {() =>
-              found
-                .slice(0, limit)
-                .map((place) => (
-                  <Row
-                    key={place.id}
-                    leading={<Icon name="location-outline" />}
-                    title={place.name}
-                    details={[place.address ?? `Pinned at ${place.lat.toFixed(3)}, ${place.lng.toFixed(3)}`]}
-                    onPress={() => onChange(place)}
-                  />
-                ))
-            }
-          </Loaded>
+          {!query.currentData &&
+            (query.isError && !query.isFetching ? (
+              <PartMissing message="Couldn't search venues." onRetry={query.refetch} />
+            ) : (
+              <Skeleton count={1} height={40} />
+            ))}
+          {found.slice(0, limit).map((place) => (
+            <Row
+              key={place.id}
+              leading={<Icon name="location-outline" />}
+              title={place.name}
+              details={[place.address ?? `Pinned at ${place.lat.toFixed(3)}, ${place.lng.toFixed(3)}`]}
+              onPress={() => onChange(place)}
+            />
+          ))}
           {(found.length > limit || query.hasNextPage) && (
             <Button title="More Venues" look="bare" onPress={showMore} />
           )}

@@ -34,7 +34,7 @@ export function Chip({ title, label = title, selected, icon, onPress }: ChipProp
         ]}
       >
         {icon && <Icon name={icon} size={16} colour={ink} />}
-        <Text variant="caption" colour={ink}>
+        <Text variant="caption" colour={ink} style={styles.words}>
           {title}
         </Text>
       </View>
@@ -57,7 +57,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colours[tint] }]}>
       {icon && <Icon name={icon} size={14} colour={colour} />}
-      <Text variant="smallLabel" colour={colour}>
+      <Text variant="smallLabel" colour={colour} style={styles.words}>
         {title}
       </Text>
     </View>
@@ -67,6 +67,7 @@ export function Badge({
 const row = { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' } as const;
 
 const styles = StyleSheet.create({
+  words: { minWidth: 0 },
   target: { maxWidth: '100%' },
   pill: {
     ...row,

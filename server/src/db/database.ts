@@ -42,13 +42,16 @@ const ignore = () => undefined;
 function openPool(config: Config, options: pg.PoolConfig, embedded?: Embedded): Database {
   const pool = new pg.Pool({
     ...options,
-    // SQL builds photo links from app.origin. Compiling a query costs more than any of ours takes to run.
-    onConnect: (client) =>
-      client.query(
+    async onConnect(client) {
+      // The embedded database has one session, which keeps the statements of the connection before.
+      if (embedded) await client.query('deallocate all');
+      // SQL builds photo links from app.origin. Compiling a query costs more than any of ours takes to run.
+      await client.query(
         `select set_config('app.origin', $1, false), set_config('timezone', 'UTC', false),
           set_config('datestyle', 'ISO', false), set_config('jit', 'off', false)`,
         [config.publicUrl],
-      ),
+      );
+    },
   });
   // A connection that drops fails its query and is replaced; unheard, its error would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

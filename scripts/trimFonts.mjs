@@ -18,6 +18,7 @@ const LETTERS = {
   Greek: [0x370, 0x3ff],
   Cyrillic: [0x400, 0x52f],
   'More Latin, with Vietnamese': [0x1e00, 0x1eff],
+  'Greek with its older accents': [0x1f00, 0x1fff],
   Punctuation: [0x2000, 0x206f],
   Currencies: [0x20a0, 0x20bf],
   'Numero and trade mark': [0x2116, 0x2122],
@@ -25,13 +26,19 @@ const LETTERS = {
   Minus: [0x2212, 0x2212],
 };
 // Most of Inter's bulk is alternative glyphs that only other features reach.
-const keepFeatures = ['ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'];
+const keepFeatures = ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'];
+
+// Another Metro may be reading or watching these files.
+function saveIfChanged(name, bytes) {
+  const file = new URL(name, FOLDER);
+  if (!fs.existsSync(file) || !fs.readFileSync(file).equals(bytes)) fs.writeFileSync(file, bytes);
+}
 
 async function trim(source, codePoints) {
   const font = fs.readFileSync(require.resolve(source));
   const text = String.fromCodePoint(...codePoints);
   const trimmed = await subsetFont(font, text, { targetFormat: 'sfnt', keepFeatures, noHinting: true });
-  fs.writeFileSync(new URL(path.basename(source), FOLDER), trimmed);
+  saveIfChanged(path.basename(source), trimmed);
 }
 
 fs.mkdirSync(FOLDER, { recursive: true });
@@ -44,4 +51,4 @@ for (const weight of WEIGHTS) await trim(`@expo-google-fonts/inter/${weight}/Int
 const everyIcon = require(`${VECTOR_ICONS}/glyphmaps/Ionicons.json`);
 const icons = Object.fromEntries(ICONS.map((name) => [name, everyIcon[name]]));
 await trim(`${VECTOR_ICONS}/Fonts/Ionicons.ttf`, Object.values(icons));
-fs.writeFileSync(new URL('Ionicons.json', FOLDER), JSON.stringify(icons));
+saveIfChanged('Ionicons.json', Buffer.from(JSON.stringify(icons)));

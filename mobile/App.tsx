@@ -1,11 +1,11 @@
 /** The root: nests the error boundary, the store, the theme, the navigator and the toasts. */
 import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Themed } from './src/components/Themed';
 import { CrashGuard, Toasts } from './src/components/ui';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { GestureRoot } from './src/services/adapters/gestureRoot';
 import { createAppStore } from './src/store';
 import { startLiveUpdates } from './src/store/live';
 import { keepOpenedLinks } from './src/store/openedLinks';
@@ -29,7 +29,7 @@ export function App() {
 
   if (!ready || !fontsReady) return null;
   return (
-    <GestureRoot>
+    <GestureHandlerRootView>
       <SafeAreaProvider>
         <Provider store={store}>
           <Themed>
@@ -40,6 +40,6 @@ export function App() {
           </Themed>
         </Provider>
       </SafeAreaProvider>
-    </GestureRoot>
+    </GestureHandlerRootView>
   );
 }

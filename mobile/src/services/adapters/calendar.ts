@@ -27,10 +27,7 @@ const usableCalendars = async () =>
     ({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false,
   );
 
-/**
- * By its note, not its ID. On iOS the library looks events up by another kind of ID than it hands out,
- * and on Android an ID restored from another phone's backup would name some other event.
- */
+/** By its note, because on iOS the library looks events up by another kind of ID than it hands out. */
 async function findEvent(entry: CalendarEntry) {
   const start = Date.parse(entry.startsAt);
   for (const calendar of await usableCalendars()) {

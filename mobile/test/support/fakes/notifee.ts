@@ -1,7 +1,9 @@
-/** A notification tray. Tests read and set `notifee.tray`, and call `notifee.tap(id)`. */
+/** A notification tray, behind the library's own checks. Tests read and set `notifee.tray`, and call `notifee.tap(id)`. */
 jest.mock('@notifee/react-native', () => {
   const types = (name) => jest.requireActual(`@notifee/react-native/dist/types/${name}`);
   const { AuthorizationStatus, EventType } = types('Notification');
+  const validate = (name, value) =>
+    jest.requireActual(`@notifee/react-native/dist/validators/validate${name}`).default(value);
   const tray = {
     shown: new Map(),
     scheduled: new Map(),
@@ -13,13 +15,16 @@ jest.mock('@notifee/react-native', () => {
   const notifee = {
     tray,
     tap: (id) => listener({ type: EventType.PRESS, detail: { notification: tray.shown.get(id) } }),
-    createChannel: async ({ id }) => id,
+    createChannel: async (channel) => validate('AndroidChannel', channel).id,
     requestPermission: jest.fn(async () => ({ authorizationStatus: (tray.status = tray.answer) })),
     getNotificationSettings: async () => ({ authorizationStatus: tray.status }),
-    displayNotification: async (notification) => void tray.shown.set(notification.id, notification),
+    displayNotification: async (notification) =>
+      void tray.shown.set(notification.id, validate('Notification', notification)),
     async createTriggerNotification(notification, trigger) {
-      if (trigger.timestamp <= Date.now()) throw new Error("'trigger.timestamp' date must be in the future.");
-      tray.scheduled.set(notification.id, { ...notification, trigger });
+      tray.scheduled.set(notification.id, {
+        ...validate('Notification', notification),
+        trigger: validate('Trigger', trigger),
+      });
     },
     getTriggerNotificationIds: async () => [...tray.scheduled.keys()],
     cancelNotification: async (id) => [tray.shown, tray.scheduled].forEach((held) => held.delete(id)),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const id = z.guid({ error: "That isn't a valid ID." }).toLowerCase();
 export const idParams = z.object({ id });
 
-export const cursor = z.string().max(1000);
+const cursor = z.string().max(1000);
 export const pageQuery = z.object({ cursor: cursor.optional() });
 export const newestFirstQuery = z.object({ before: cursor.optional() });
 

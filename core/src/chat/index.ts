@@ -5,7 +5,7 @@ import { id, newestFirstQuery, pageOf } from '../http';
 import { paragraph } from '../text';
 import { timestamp } from '../time';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MESSAGES_PER_PAGE = 50;
 export const DELETED_USER = 'Deleted user';
 

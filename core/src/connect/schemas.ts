@@ -102,7 +102,7 @@ export type BlockedPerson = z.infer<typeof BlockedPerson>;
 export const EndedConnection = z.object({ person: Person, endedAt: timestamp });
 export type EndedConnection = z.infer<typeof EndedConnection>;
 
-export const tagId = z.string().regex(TAG_ID, 'Use 16 to 32 letters, digits, hyphens or underscores.');
+const tagId = z.string().regex(TAG_ID, 'Use 16 to 32 letters, digits, hyphens or underscores.');
 
 /** `PUT /me/tag` */
 export const TagInput = z.object({ tagId });

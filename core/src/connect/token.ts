@@ -6,7 +6,7 @@ import { base64urlnopad } from '@scure/base';
 import { MINUTE } from '../time';
 
 /** Counted from the end of the token's minute, so that a scan always has all of it. */
-export const TOKEN_LIFETIME = 10 * MINUTE;
+const TOKEN_LIFETIME = 10 * MINUTE;
 export const ALLOWED_CLOCK_DRIFT = 2 * MINUTE;
 
 const TOKEN = /^[A-Za-z0-9_-]{28}$/;
@@ -14,7 +14,7 @@ const KEY_ID_BYTES = 6;
 const STAMP_BYTES = 5;
 const SIGNATURE_BYTES = 10;
 
-export interface TokenKey {
+interface TokenKey {
   keyId: string;
   secret: string;
   /** Goes up when the member removes someone, which tells apart codes from either side of that moment. */
@@ -30,7 +30,7 @@ export interface TokenClaims {
   expiresAt: Date;
 }
 
-export const minuteOf = (time: Date | number) => Math.floor(Number(time) / MINUTE);
+const minuteOf = (time: Date | number) => Math.floor(Number(time) / MINUTE);
 
 export const tokenExpiry = (time: Date | number) => new Date((minuteOf(time) + 1) * MINUTE + TOKEN_LIFETIME);
 

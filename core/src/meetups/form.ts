@@ -5,7 +5,7 @@ import { id } from '../http';
 import { line } from '../text';
 import { MINUTE, placeTime } from '../time';
 
-export const MAX_MEETUP_TITLE_LENGTH = 80;
+const MAX_MEETUP_TITLE_LENGTH = 80;
 export const MAX_PLACE_LABEL_LENGTH = 200;
 export const MAX_INVITEES = 200;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { id } from '../http';
 import { paragraph } from '../text';
 
-export const MAX_REPORT_DETAILS_LENGTH = 1000;
+const MAX_REPORT_DETAILS_LENGTH = 1000;
 
 export const ReportSubject = z.enum(['member', 'post', 'message', 'show'], {
   error: 'Report a member, post, message or show.',

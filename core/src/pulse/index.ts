@@ -7,19 +7,19 @@ import { line, paragraph } from '../text';
 import { timestamp } from '../time';
 
 export const MAX_POST_LENGTH = 500;
-export const MAX_TRACK_LENGTH = 200;
+const MAX_TRACK_LENGTH = 200;
 export const POSTS_PER_PAGE = 30;
 
 const postId = id.optional();
 const caption = paragraph({ max: MAX_POST_LENGTH }).nullish();
 
-export const TextPostInput = z.object({
+const TextPostInput = z.object({
   id: postId,
   kind: z.literal('text'),
   body: paragraph({ max: MAX_POST_LENGTH, required: 'Write something to post.' }),
 });
 
-export const ListeningPostInput = z.object({
+const ListeningPostInput = z.object({
   id: postId,
   kind: z.literal('listening'),
   artist: artistName,
@@ -27,7 +27,7 @@ export const ListeningPostInput = z.object({
   body: caption,
 });
 
-export const NextShowPostInput = z.object({
+const NextShowPostInput = z.object({
   id: postId,
   kind: z.literal('next_show'),
   showId: z.string({ error: 'Choose one of your upcoming shows.' }).pipe(id),

@@ -21,7 +21,7 @@ export type PlaceInput = z.infer<typeof PlaceInput>;
 
 const CHOOSE_VENUE = 'Choose a venue.';
 
-export const ShowFields = z.object({
+const ShowFields = z.object({
   artist: artistName,
   venuePlaceId: z.guid({ error: CHOOSE_VENUE }).toLowerCase(),
   startsAt: placeTime,

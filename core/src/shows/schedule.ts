@@ -8,7 +8,7 @@ export const DEFAULT_SHOW_LENGTH = 6 * HOUR;
 export const NIGHT_ENDS_AT_HOUR = 6;
 
 type Timed = Pick<Show, 'startsAt' | 'endsAt'>;
-export type ShowPhase = 'upcoming' | 'running' | 'over';
+type ShowPhase = 'upcoming' | 'running' | 'over';
 
 export const showOverAt = ({ startsAt, endsAt }: Timed): number =>
   endsAt ? Date.parse(endsAt) : Date.parse(startsAt) + DEFAULT_SHOW_LENGTH;
@@ -41,7 +41,8 @@ export function venueOffset(time: string): number {
 export const venueNow = (time: string, now: number): string =>
   new Date(now + venueOffset(time) * MINUTE).toISOString().slice(0, 16);
 
-const onWallClock = (time: string) => Date.parse(`${time.slice(0, 16)}Z`);
+/** A time's wall clock read as if it were UTC, for sums that ignore its zone. */
+export const onWallClock = (time: string) => Date.parse(`${time.slice(0, 16)}Z`);
 const dateAt = (moment: number) => venueDate(new Date(moment).toISOString());
 
 export const shiftDate = (date: string, days: number): string => dateAt(Date.parse(date) + days * DAY);

@@ -3,6 +3,7 @@ import {
   HOUR,
   MINUTE,
   NIGHT_ENDS_AT_HOUR,
+  onWallClock,
   placeTime,
   shiftDate,
   type Show,
@@ -14,8 +15,7 @@ import {
 const QUARTER = 15 * MINUTE;
 const BEFORE_THE_SHOW = 30 * MINUTE;
 
-const read = (time: string) =>
-  placeTime.safeParse(time).success ? Date.parse(`${time.slice(0, 16)}Z`) : NaN;
+const read = (time: string) => (placeTime.safeParse(time).success ? onWallClock(time) : NaN);
 const write = (moment: number) => new Date(moment).toISOString().slice(0, 16);
 
 /** Nothing unless both are whole times, in order. */

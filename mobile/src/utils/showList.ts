@@ -47,8 +47,7 @@ function headingOf(show: Show, now: number, labelOf: typeof dayLabel): DayHeadin
   return venueDate(show.startsAt) === tomorrow ? { title: 'Tomorrow', date } : { title: date };
 }
 
-export type ListEntry =
-  { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
+type ListEntry = { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
 
 export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
   let current: string | undefined;

@@ -114,9 +114,3 @@ export async function openDatabase(config: Config, options: DatabaseOptions = {}
   await database.close();
   return openPostgres(config, config.databaseUrl, REQUEST_TIMEOUTS);
 }
-
-/** Checks by code, because the embedded database's errors are not `pg.DatabaseError`. */
-export function violates(error: unknown, constraint: string): boolean {
-  const { code, constraint: name } = error as { code?: string; constraint?: string };
-  return Boolean(code?.startsWith('23')) && name === constraint;
-}

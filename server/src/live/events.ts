@@ -1,7 +1,7 @@
 /** Delivers events to members' open streams, on this node and on the others. */
 import type { StreamEventName, StreamEvents } from '@music-social/core';
 
-export interface Stream {
+interface Stream {
   sessionId: string;
   write(frame: string): void;
   end(): void;

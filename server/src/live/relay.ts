@@ -10,7 +10,7 @@ import type { Log } from '../log';
 import type { Events, Notice } from './events';
 import { parcelJoiner, toParcels } from './parcels';
 
-export const RELAY_NAME = 'music-social relay';
+const RELAY_NAME = 'music-social relay';
 const CHANNEL = 'music_social';
 const ROLL_CALL_INTERVAL = 2 * SECOND;
 const RECONNECT_DELAY = SECOND / 2;

@@ -13,7 +13,7 @@ const variables = (palette: Palette) =>
 
 const site = { name: APP_NAME, light: variables(palettes.light), dark: variables(palettes.dark) };
 
-export interface PageHead {
+interface PageHead {
   title: string;
   /** Tags for link previews. */
   preview?: { description: string; url: string; image?: { url: string; width: number; height: number } };

@@ -1,7 +1,7 @@
 /** Values for the bad-input test: hostile ones, and ones that fit a JSON Schema. */
 import fc from 'fast-check';
 
-export interface Schema {
+interface Schema {
   type?: string | string[];
   format?: string;
   enum?: unknown[];

@@ -27,9 +27,9 @@ import { TimeFields } from './TimeFields';
 // Until the spot's zone is known, a start is past only if it is past everywhere. The server checks again.
 const WESTERNMOST_OFFSET = -12 * 60;
 
-export type MeetupDraft = z.input<typeof MeetupInput>;
+type MeetupDraft = z.input<typeof MeetupInput>;
 
-export interface MeetupFormProps {
+interface MeetupFormProps {
   title: string;
   draft: Partial<MeetupDraft> & Pick<MeetupDraft, 'startsAt' | 'endsAt'>;
   editing?: Meetup;

@@ -8,7 +8,7 @@ const Springy = Animated.createAnimatedComponent(Pressable);
 const SPRING = { stiffness: 400, damping: 30, mass: 1 };
 const CHOICES = ['checkbox', 'radio', 'switch', 'tab'];
 
-export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   onPress(): unknown;

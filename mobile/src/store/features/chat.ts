@@ -10,7 +10,7 @@ import type { RootState, StoreAccess } from '../types';
 import { wholeList } from '../wholeList';
 import { connectionEnded, partingChosen } from './parting';
 
-export interface ChatSummary {
+interface ChatSummary {
   connectionId: string;
   person: Person | null;
   unreadCount: number;

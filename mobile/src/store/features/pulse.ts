@@ -46,7 +46,7 @@ const dropping = (unwanted: (post: Post) => boolean) => (pages: Page<Post>[]) =>
   for (const page of pages) page.items = page.items.filter((post) => !unwanted(post));
 };
 
-export interface OutgoingPost {
+interface OutgoingPost {
   input: PostInput;
   /** Lets a post that is still waiting name its show. */
   show: ShowSummary | null;

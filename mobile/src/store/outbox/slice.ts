@@ -55,7 +55,7 @@ export const outboxSlice = createSlice({
 export const { writeQueued, writeSent, writesDelayed, writeRefused, writeRetried, writeDiscarded } =
   outboxSlice.actions;
 
-export type OutboxState = { outbox: { items: Queued[] }; session: { accountId: string | null } };
+type OutboxState = { outbox: { items: Queued[] }; session: { accountId: string | null } };
 
 /** The signed-in account's writes, oldest first. */
 export const selectOutbox = createSelector(

@@ -11,7 +11,7 @@ const PATIENCE = 3 * SECOND;
 /** Blocks and removals go first, then scans, since they expire. */
 export const URGENCY = { safety: 0, scan: 1, normal: 2 } as const;
 
-export interface WriteKind<Payload = unknown, Reply = unknown> {
+interface WriteKind<Payload = unknown, Reply = unknown> {
   /** Stored with the item, as is its payload, so neither may change without a migration. */
   kind: string;
   urgency?: keyof typeof URGENCY;
@@ -25,7 +25,7 @@ export interface WriteKind<Payload = unknown, Reply = unknown> {
   onRefused?(refusal: Failure, item: Queued<Payload>, store: StoreAccess): void;
 }
 
-export type Submitted<Reply> = { id: string } & (
+type Submitted<Reply> = { id: string } & (
   { state: 'sent'; reply: Reply } | { state: 'refused'; refusal: Failure } | { state: 'queued' }
 );
 

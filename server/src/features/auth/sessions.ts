@@ -5,7 +5,7 @@ import { Refusal } from '../../http/errors';
 import type { Routes } from '../../http/routes';
 import { digest, randomCode } from '../../secrets';
 
-export interface Session {
+interface Session {
   id: string;
   /** The account's ID, which is also its user's. */
   userId: string;

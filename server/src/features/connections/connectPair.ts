@@ -4,7 +4,7 @@ import { prepared } from '../../db/prepared';
 import { idInUse } from '../../http/errors';
 import type { Services } from '../../services';
 
-export interface NewMeeting {
+interface NewMeeting {
   /** Given again, it returns the first result and changes nothing. */
   id?: string;
   scannerId: string;

@@ -5,7 +5,7 @@ import { prepared } from '../../db/prepared';
 import type { Services } from '../../services';
 import { later } from '../../time/clock';
 
-export interface Code {
+interface Code {
   token?: string;
   tagId?: string;
   /** The handle beside a token in its link. If given, it must be or have been the owner's. */
@@ -13,7 +13,7 @@ export interface Code {
 }
 
 /** Unknown, forged, revoked, paused and not that handle's are all `dead`. A tag has no claims. */
-export type ResolvedCode =
+type ResolvedCode =
   | { state: 'dead' }
   | { state: 'live'; ownerId: string; method: 'qr' | 'nfc'; claims?: TokenClaims; issuedAt?: Date }
   | { state: 'expired'; ownerId: string; method: 'qr'; claims: TokenClaims; issuedAt: Date };

@@ -16,7 +16,7 @@ const LENIENT: Options = {
   record_delimiter: '\n',
 };
 
-export interface TableShape<Field extends string> {
+interface TableShape<Field extends string> {
   names: Vocabulary<Field>;
   /** The header needs one field from each group. */
   required: Field[][];

@@ -20,7 +20,7 @@ const NAMES = {
   town: ['addr:city', 'city', 'town'],
   ...COORDINATE_NAMES,
 };
-export type VenueRow = Row<keyof typeof NAMES>;
+type VenueRow = Row<keyof typeof NAMES>;
 
 export function readVenues({ format, text }: Source, { column }: ImportOptions): VenueRow[] {
   if (format === 'ics') throw new OperatorError('This is a calendar. Venues come from CSV or GeoJSON.');

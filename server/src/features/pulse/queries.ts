@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { holdMember } from '../account/holdMember';
 import { POST_JSON } from './feed';
 
-export const posts = (db: Db) =>
+const posts = (db: Db) =>
   db
     .selectFrom('posts as p')
     .innerJoin('users as u', 'u.id', 'p.author_id')

@@ -13,7 +13,7 @@ import { invalidField } from '../../http/errors';
 import { later } from '../../time/clock';
 import { readPlaceTime, writePlaceTime } from '../../time/wallClock';
 
-export const DUPLICATE_WINDOW = 2 * HOUR;
+const DUPLICATE_WINDOW = 2 * HOUR;
 
 export type ShowColumns = ReturnType<typeof showColumns>;
 

@@ -32,7 +32,7 @@ async function findObstacle(
   return obstacle && { duplicateOf: obstacle.id, canBeDistinct: !twin };
 }
 
-export const insertShow = (trx: Db, show: ShowColumns, createdBy: string | null) =>
+const insertShow = (trx: Db, show: ShowColumns, createdBy: string | null) =>
   trx
     .insertInto('shows')
     .values({ ...show, created_by: createdBy })

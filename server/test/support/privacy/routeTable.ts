@@ -4,9 +4,9 @@ import { CITIES, type Member } from '../client';
 import { MEETUP } from '../meetups';
 import { photoForm, type Scene } from './scene';
 
-export type Outsider = keyof Scene['outsiders'];
+type Outsider = keyof Scene['outsiders'];
 
-export interface Probe {
+interface Probe {
   status: number;
   /** The route's own, unless given. */
   path?: string;

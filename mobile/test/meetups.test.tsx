@@ -1,9 +1,10 @@
 import notifee from '@notifee/react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from 'expo-calendar';
 import Constants from 'expo-constants';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import MapView from 'react-native-maps';
 import { addVenue, connect, ok } from '../../server/test/support/client';
 import { launch, relaunch, server, setSignal, tap, type } from './support/app';
 
@@ -143,7 +144,13 @@ test('the picker works with no map key and no location, and by tapping when ther
   await tap('Satellite');
   const map = await waitFor(() => screen.UNSAFE_getByProps({ testID: 'google-map', mapType: 'hybrid' }));
   expect(map.props.provider).toBe('google');
+  await tap('Move 10 metres north');
+  // The spot moved before the map had loaded, so the map has to catch up.
+  const google = screen.UNSAFE_getAllByType(MapView).find(({ props }) => props.mapType === 'hybrid').instance;
+  act(() => google.load());
+  expect(google.middle.latitude).toBeCloseTo(52.40009, 5);
   fireEvent.press(map, { nativeEvent: { coordinate: { latitude: 52.41, longitude: 13.31 } } });
+  expect(google.middle).toEqual({ latitude: 52.41, longitude: 13.31 });
   await tap('Use This Spot');
   await tap('Save Changes');
   await waitFor(async () => expect(await saved()).toMatchObject({ lat: 52.41, lng: 13.31 }));

@@ -64,8 +64,6 @@ export default function MapCanvas({
 
   return (
     <MapView
-      // Android reads the colour scheme only once.
-      key={scheme}
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}

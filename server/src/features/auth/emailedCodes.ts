@@ -1,5 +1,6 @@
 /** Six-digit codes that prove an email address. */
 import { APP_NAME, DAY, MINUTE } from '@music-social/core';
+import { sql } from 'kysely';
 import { randomInt } from 'node:crypto';
 import { invalidField } from '../../http/errors';
 import { forgive, spend } from '../../http/rateLimit';
@@ -48,26 +49,20 @@ export async function sendCode({ db, clock, mailer }: Services, { email, purpose
   });
 }
 
-/** Uses the code up, or refuses. The try is counted first, so guesses sent together get no extra. */
+/** Uses the code up, or refuses. One statement counts the try and checks it, so guesses sent together get no extra. */
 export async function redeemCode({ db, clock }: Services, { email, purpose, ip }: CodeRequest, code: string) {
   const now = clock.now();
   await spend(db, now, TRIES_PER_ADDRESS, ip);
-  const counted = await db
+  const isRight = sql<boolean>`code_hash = ${hashOf(email, code)}`;
+  const tried = await db
     .updateTable('emailed_codes')
-    .set((row) => ({ tries: row('tries', '+', 1) }))
+    .set({ tries: sql`case when ${isRight} then ${MAX_TRIES} else tries + 1 end` })
     .where((row) => row.and({ email, purpose }))
     .where('tries', '<', MAX_TRIES)
     .where('expires_at', '>', now)
-    .returning('tries')
+    .returning(isRight.as('right'))
     .executeTakeFirst();
-  const redeemed =
-    counted &&
-    (await db
-      .deleteFrom('emailed_codes')
-      .where((row) => row.and({ email, purpose, code_hash: hashOf(email, code) }))
-      .returning('email')
-      .executeTakeFirst());
-  if (!redeemed)
+  if (!tried?.right)
     throw invalidField('code', "That code isn't right, or it has expired. Check it or ask for a new one.");
   await forgive(db, PER_EMAIL, email);
 }

@@ -122,7 +122,10 @@ export async function leaveDetails(
   const id = await inTransaction(services.db, (trx) =>
     record(trx, owner.id, input, sighting, services.clock.now()),
   );
-  await publishVisitor(services, owner.id, id);
-  await publishClaim(services, id);
-  return { mailFailed: !(await mailOnce(services, id, owner, input.visitorEmail)) };
+  const [mailed] = await Promise.all([
+    mailOnce(services, id, owner, input.visitorEmail),
+    publishVisitor(services, owner.id, id),
+    publishClaim(services, id),
+  ]);
+  return { mailFailed: !mailed };
 }

@@ -91,6 +91,7 @@ const APP_INPUTS = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'calendarSwap.js',
 ];
 
 export const buildWeb = () =>

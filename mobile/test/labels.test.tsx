@@ -1,10 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addShow, connect, ok } from '../../server/test/support/client';
-import { FEATURE_ROUTES } from '../src/navigation/routes';
 import { launch, server, tap, type } from './support/app';
 
 const isControl = ({ type: host, props }) =>
   typeof host === 'string' && (host === 'TextInput' || Boolean(props.onClick));
+
+/** The navigators' own lists of routes, so that no new screen can be left out. */
+function routesOf(name) {
+  const { navigation } = screen.UNSAFE_root.findAll(
+    ({ props }) => props.route?.name === name && props.navigation,
+  )[0].props;
+  return { navigation, names: navigation.getState().routeNames };
+}
 
 /** Waits for the screen's data, then expects controls that all have a label and, unless they are fields, a role. */
 async function expectLabels(name) {
@@ -26,6 +33,7 @@ async function expectLabels(name) {
 test('every control on the way in has a label', async () => {
   const email = `joiner-${Math.random()}@example.com`;
   await launch();
+  expect(routesOf('Welcome').names).toEqual(['Welcome']);
   await expectLabels('Welcome');
   await type('Email', email);
   await tap('Send Code');
@@ -34,6 +42,7 @@ test('every control on the way in has a label', async () => {
   await type('Six-digit code', await server.latestCode(email));
   await tap('Sign In');
   await screen.findByLabelText('Handle');
+  expect(routesOf('Onboarding').names).toEqual(['Onboarding']);
   await expectLabels('Onboarding');
 });
 
@@ -48,6 +57,7 @@ test("every control on every member's screen has a label", async () => {
   const meetup = await ok(
     kim.post('/meetups', { title: 'Before', ...spot, startsAt, endsAt, inviteeIds: [sam.id] }),
   );
+  const own = await ok(sam.post('/meetups', { title: 'After', ...spot, startsAt, endsAt }));
   const params = {
     Connection: { id },
     Show: { id: show.id },
@@ -57,15 +67,20 @@ test("every control on every member's screen has a label", async () => {
   };
 
   await launch(sam);
-  for (const tab of FEATURE_ROUTES.flatMap(({ tabs = {} }) => Object.keys(tabs))) {
+  for (const tab of routesOf('Shows').names) {
     await tap(tab);
     await expectLabels(tab);
   }
-  const { navigation } = screen.UNSAFE_root.findAll(
-    ({ props }) => props.route?.name === 'Tabs' && props.navigation,
-  )[0].props;
-  for (const name of FEATURE_ROUTES.flatMap(({ details, tasks }) => Object.keys({ ...details, ...tasks }))) {
-    act(() => navigation.navigate(name, params[name]));
+  const { navigation, names } = routesOf('Tabs');
+  const visits = [
+    ...names.filter((name) => name !== 'Tabs').map((name) => [name, params[name]]),
+    // Routes that draw another screen for other parameters.
+    ['Meetup', { slug: 'replaced' }],
+    ['PlanMeetup', { editId: own.id }],
+    ['AddShow', { editId: show.id }],
+  ];
+  for (const [name, given] of visits) {
+    act(() => navigation.navigate(name, given));
     expect(navigation.getState().routes.at(-1).name).toBe(name);
     await expectLabels(name);
     act(() => navigation.popToTop());

@@ -2,31 +2,43 @@
 import { addYears } from 'date-fns/addYears';
 import { isMatch } from 'date-fns/isMatch';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
-import { space } from '../theme';
+import { space, useTheme } from '../theme';
+import { enlarged } from '../theme/textScale';
 import { calendarDay, dateOfDay } from '../utils/placeTime';
+import { CalendarDays } from './CalendarButton';
 import { Button, Column, Field, Inline, Text } from './ui';
 
 const SHARED = { locale: 'en-GB', startWeekOnMonday: true, startYear: 1940, endYear: 2099 };
 
 /** The library dims its month captions and sets its days small, so it gets a stronger ink and our body type. */
-function Frame({ children }: { children: ReactNode }) {
+function Frame({ children, ...days }: DateRange & { opensAt: string; children: ReactNode }) {
+  // Seven days share the width, so the library lets their text grow by half at most.
+  const scale = Math.min(useTheme().textScale, 1.5);
+  // The library measures its width only once.
+  const { width } = useWindowDimensions();
   const paper = usePaperTheme();
+  const font = {
+    ...paper.fonts.bodyLarge,
+    ...enlarged(paper.fonts.bodyLarge, scale),
+  } as typeof paper.fonts.bodyLarge;
   const theme = {
     ...paper,
     colors: { ...paper.colors, onSurfaceVariant: paper.colors.onSurface },
-    fonts: { ...paper.fonts, bodySmall: paper.fonts.bodyLarge },
+    fonts: { ...paper.fonts, bodySmall: font, titleSmall: font },
   };
   return (
-    <View style={styles.frame}>
-      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    <View key={width} style={styles.frame}>
+      <ThemeProvider theme={theme}>
+        <CalendarDays value={days}>{children}</CalendarDays>
+      </ThemeProvider>
     </View>
   );
 }
 
-/** The way in by keyboard: the calendar replaces its months as focus scrolls them, so Tab never reaches a day. */
+/** The way in by keyboard: the calendar replaces its months as they scroll, so focus cannot walk its days. */
 function TypedDate({ label, onChoose }: { label: string; onChoose(date: string): void }) {
   const [text, setText] = useState('');
   const [wrong, setWrong] = useState(false);
@@ -72,7 +84,7 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
       <View style={styles.typed}>
         <TypedDate label="Type a date, or choose one below" onChoose={onChoose} />
       </View>
-      <Frame>
+      <Frame from={date} opensAt={dateOfDay(opensAt)}>
         <Calendar
           {...SHARED}
           key={opensAt.getTime()}
@@ -82,7 +94,7 @@ export function DayCalendar({ date, onChoose }: { date: string; onChoose(date: s
           onChange={({ datePressed }) => onChoose(dateOfDay(datePressed))}
         />
       </Frame>
-      <Inline style={styles.years}>
+      <Inline wrap style={styles.years}>
         {jump(-1)}
         <Text variant="small" colour="muted" centred>
           Scroll for more months
@@ -99,21 +111,23 @@ export interface DateRange {
 }
 
 export function RangeCalendar({ from, to, onChange }: DateRange & { onChange(range: DateRange): void }) {
+  const [opensAt] = useState(() => from ?? dateOfDay(new Date()));
+  const half = { flexGrow: 1, flexBasis: 120 * useTheme().textScale };
   const span = (one?: string, other?: string) => {
     const [first, last] = [one, other].filter(Boolean).sort();
     onChange({ from: first, to: last });
   };
   return (
     <>
-      <Inline style={styles.ends}>
-        <Column grow>
+      <Inline wrap style={styles.ends}>
+        <Column style={half}>
           <TypedDate label="First day" onChoose={(day) => span(day, to)} />
         </Column>
-        <Column grow>
+        <Column style={half}>
           <TypedDate label="Last day" onChoose={(day) => span(from, day)} />
         </Column>
       </Inline>
-      <Frame>
+      <Frame from={from} to={to} opensAt={opensAt}>
         <Calendar
           {...SHARED}
           mode="range"

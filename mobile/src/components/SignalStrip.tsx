@@ -3,7 +3,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectOutbox } from '../store/outbox/slice';
 import { space, useTheme } from '../theme';
 import { counted, dotted } from '../utils/words';
-import { Icon, Inline, Press, Text } from './ui';
+import { BAR_GROWTH, Icon, Inline, Press, Status, Text } from './ui';
 
 /** Says when there is no signal, and leads to whatever has not been sent. */
 export function SignalStrip({ onOpenUnsent }: { onOpenUnsent(): void }) {
@@ -17,23 +17,28 @@ export function SignalStrip({ onOpenUnsent }: { onOpenUnsent(): void }) {
     waiting > 0 && `${waiting} waiting to send`,
     refused > 0 && `${counted(refused, 'item')} not sent`,
   );
-  if (!message) return null;
   const strip = (
     <Inline style={styles.strip}>
       <Icon name={online ? 'alert-circle-outline' : 'cloud-offline-outline'} size={16} colour="danger" />
-      <Text variant="smallLabel" aria-live="polite">
+      <Text variant="smallLabel" maxFontSizeMultiplier={BAR_GROWTH}>
         {message}
       </Text>
       {waiting + refused > 0 && <Icon name="chevron-forward" size={16} />}
     </Inline>
   );
   const tint = { backgroundColor: colours.dangerTint, justifyContent: 'center' } as const;
-  return waiting + refused ? (
-    <Press label={message} onPress={onOpenUnsent} style={tint}>
-      {strip}
-    </Press>
-  ) : (
-    <Inline style={tint}>{strip}</Inline>
+  const drawn =
+    waiting + refused ? (
+      <Press label={message} onPress={onOpenUnsent} style={tint}>
+        {strip}
+      </Press>
+    ) : (
+      <Inline style={tint}>{strip}</Inline>
+    );
+  return (
+    <Status message={message} allClear="Online, with nothing left to send">
+      {message ? drawn : null}
+    </Status>
   );
 }
 

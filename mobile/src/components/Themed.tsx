@@ -1,4 +1,4 @@
-/** Gives everything below it the member's appearance and the system's motion setting. */
+/** Gives everything below it the member's appearance and the system's motion and text settings. */
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { palettes } from '@music-social/core';
 import { StatusBar } from 'expo-status-bar';
@@ -9,6 +9,7 @@ import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { useAppSelector } from '../store/hooks';
 import { type Theme, ThemeContext } from '../theme';
 import { paperTheme } from '../theme/libraries';
+import { useSystemTextScale } from '../theme/textScale';
 import type { IconName } from './ui';
 
 /** The icons that Paper and its pickers ask for, by their Material names. */
@@ -33,9 +34,16 @@ export function Themed({ children }: { children: ReactNode }) {
   const system = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = choice === 'system' ? system : choice;
   const reducedMotion = useReducedMotionSetting();
+  const textScale = useSystemTextScale();
   const theme = useMemo(
-    (): Theme => ({ scheme, colours: palettes[scheme], reducedMotion }),
-    [scheme, reducedMotion],
+    (): Theme => ({
+      scheme,
+      colours: palettes[scheme],
+      reducedMotion,
+      textScale,
+      largeText: textScale >= 1.5,
+    }),
+    [scheme, reducedMotion, textScale],
   );
   return (
     <ThemeContext value={theme}>

@@ -46,8 +46,10 @@ export function RootNavigator() {
       <ScreenFrame value={{ banner: <SignalStrip onOpenUnsent={() => navigation.navigate('Unsent')} /> }}>
         <Stack.Navigator
           screenOptions={{ headerShown: false, ...moving('fade') }}
-          screenLayout={({ children, navigation: screen }) => (
-            <Guarded onBack={screen.canGoBack() ? screen.goBack : undefined}>{children}</Guarded>
+          screenLayout={({ children, route, navigation: screen }) => (
+            <Guarded nesting={route.name === 'Tabs'} onBack={screen.canGoBack() ? screen.goBack : undefined}>
+              {children}
+            </Guarded>
           )}
         >
           {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type FunctionComponent, use } from 'react';
+import { Platform, View } from 'react-native';
 import { NoticeStrip, NoticeToasts } from '../components/connect/Notices';
 import { Avatar, Press, ScreenFrame } from '../components/ui';
 import { accountApi } from '../store/features/account';
@@ -35,9 +36,12 @@ export function Tabs({ navigation }: RouteProps<'Tabs'>) {
       <Tab.Navigator
         tabBar={(props) => (
           <>
-            {props.state.routes[props.state.index]?.name !== 'Connect' && (
-              <NoticeStrip onOpen={() => props.navigation.navigate('Connect')} />
-            )}
+            {/* A browser reads only live regions that it already knows. On a phone, NoticeToasts speaks. */}
+            <View aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
+              {props.state.routes[props.state.index]?.name !== 'Connect' && (
+                <NoticeStrip onOpen={() => props.navigation.navigate('Connect')} />
+              )}
+            </View>
             <TabBar {...props} />
           </>
         )}

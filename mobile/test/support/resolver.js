@@ -1,4 +1,5 @@
 const resolveNative = require('@react-native/jest-preset/jest/resolver');
+const calendarSwap = require('../../calendarSwap');
 
 /** Worklets has a JavaScript twin of its native runtime, which tests use. */
 module.exports = (request, options) => {
@@ -6,5 +7,5 @@ module.exports = (request, options) => {
   const extensions = isWorklets
     ? options.extensions.filter((name) => !name.includes('native'))
     : options.extensions;
-  return resolveNative(request, { ...options, extensions });
+  return resolveNative(calendarSwap(request, options.basedir), { ...options, extensions });
 };

@@ -1,8 +1,9 @@
 /** Tells you who has just scanned you. It is no sheet, so your code stays in view for the rest of a group. */
 import type { Connection } from '@music-social/core';
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNotices } from '../../hooks/useNotices';
+import { announce } from '../../services/adapters/screenReader';
 import { toast } from '../../services/toasts';
 import { seeNotice } from '../../store/features/notices';
 import { useAppDispatch, useMe } from '../../store/hooks';
@@ -10,7 +11,19 @@ import { space, useTheme } from '../../theme';
 import { metBefore } from '../../utils/meetings';
 import { counted, dotted, isolated } from '../../utils/words';
 import { PartingSheet } from '../people/PartingSheet';
-import { AvatarStack, Button, Card, Column, Entrance, Icon, IconButton, Inline, Press, Text } from '../ui';
+import {
+  AvatarStack,
+  BAR_GROWTH,
+  Button,
+  Card,
+  Column,
+  Entrance,
+  Icon,
+  IconButton,
+  Inline,
+  Press,
+  Text,
+} from '../ui';
 import { Celebration } from './Celebration';
 
 const headlineOf = ({ person: { displayName }, meetings }: Connection) =>
@@ -27,12 +40,12 @@ interface NoticeProps {
 function Notice({ connection, others, folded, onOpen, onPart }: NoticeProps) {
   const dispatch = useAppDispatch();
   const me = useMe();
+  const { largeText } = useTheme();
   const [unfolded, setUnfolded] = useState(false);
   const { id, person } = connection;
   const name = person.displayName;
   const headline = headlineOf(connection);
   const see = () => void dispatch(seeNotice.submit({ connectionId: id, name }));
-  useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline]);
   const gotIt = <IconButton icon="close" label="Got it" colour="secondary" onPress={see} />;
 
   if (folded && !unfolded) {
@@ -45,7 +58,7 @@ function Notice({ connection, others, folded, onOpen, onPart }: NoticeProps) {
             onPress={() => setUnfolded(true)}
             style={styles.summary}
           >
-            <AvatarStack people={[me, person]} ring="accentTint" />
+            {!largeText && <AvatarStack people={[me, person]} ring="accentTint" />}
             <Column grow>
               <Text variant="smallLabel" role="alert">
                 {dotted(headline, others > 0 && `${others} more`)}
@@ -143,7 +156,7 @@ export function NoticeStrip({ onOpen }: { onOpen(): void }) {
     <Press label={message} onPress={onOpen} style={{ backgroundColor: colours.accentTint }}>
       <Inline style={styles.strip}>
         <AvatarStack people={notices.slice(0, 3).map(({ person }) => person)} ring="accentTint" />
-        <Text variant="label" colour="accent" aria-live="polite">
+        <Text variant="label" colour="accent" maxFontSizeMultiplier={BAR_GROWTH}>
           {message}
         </Text>
         <Icon name="chevron-forward" size={16} colour="accent" />
@@ -152,14 +165,17 @@ export function NoticeStrip({ onOpen }: { onOpen(): void }) {
   );
 }
 
-/** While another screen covers the tabs, and their notices with them, a toast tells of each new one. */
+/** Tells of each new one: aloud, or by a toast while another screen covers the tabs and their notices. */
 export function NoticeToasts({ covered }: { covered: boolean }) {
   const notices = useNotices();
   const told = useRef(new Set<string | undefined>());
   useEffect(() => {
     for (const notice of notices) {
       const meetingId = notice.meetings[0]?.id;
-      if (covered && !told.current.has(meetingId)) toast(`${headlineOf(notice)}.`);
+      if (!told.current.has(meetingId)) {
+        if (covered) toast(`${headlineOf(notice)}.`);
+        else announce(headlineOf(notice));
+      }
       told.current.add(meetingId);
     }
   }, [notices, covered]);

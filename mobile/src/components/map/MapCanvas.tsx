@@ -49,7 +49,7 @@ export default function MapCanvas({
   }
 
   const frame = useEffectEvent(() =>
-    onMove ? centreOn(region) : map.current?.animateToRegion(region, reducedMotion ? 1 : 250),
+    onMove ? centreOn(region) : map.current?.animateToRegion(region, reducedMotion ? 0 : 250),
   );
   const framed = JSON.stringify(region);
   // Until it is ready the map drops every command, and on iOS it would frame a view that has no size yet.

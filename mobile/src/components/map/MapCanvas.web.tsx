@@ -52,9 +52,12 @@ export default function MapCanvas({ focus, pins, landmarks, still, onMove, onPre
       touchZoom: zooming,
       doubleClickZoom: zooming,
       inertia: !reducedMotion,
+      bounceAtZoomLimits: false,
       zoomAnimation: false,
       fadeAnimation: false,
     });
+    // The arrow keys glide, and no option stops them.
+    if (reducedMotion) made.panBy = (offset) => L.Map.prototype.panBy.call(made, offset, { animate: false });
     L.control.scale({ imperial: false }).addTo(made);
     frame(made, true);
     made.on('dragstart keydown', () => (byHand.current = true));

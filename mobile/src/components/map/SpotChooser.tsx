@@ -1,7 +1,7 @@
 /** Inside the spot picker. Search, your location and the arrows all work with no map and no gesture. */
 import { distanceMeters, MAX_PLACE_LABEL_LENGTH, type Point } from '@music-social/core';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { locate } from '../../services/adapters/location';
 import { canDrawMap, HAS_SATELLITE_VIEW } from '../../services/adapters/maps';
 import { around, spotsApi } from '../../store/features/spots';
@@ -13,6 +13,7 @@ import {
   Column,
   ErrorText,
   Field,
+  FormScroll,
   Icon,
   IconButton,
   Inline,
@@ -112,7 +113,7 @@ export function SpotChooser({ title, start, startLabel, venue, onPick, onClose }
       <View style={styles.search}>
         <SearchField label="Search venues" value={search} onChangeText={setSearch} maxLength={100} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <FormScroll contentContainerStyle={styles.body}>
         {searching && (
           <View style={styles.gutters}>
             <VenueResults search={search.trim()} from={point} onChoose={goTo} />
@@ -187,7 +188,7 @@ export function SpotChooser({ title, start, startLabel, venue, onPick, onClose }
             ) : null}
           </Column>
         )}
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }

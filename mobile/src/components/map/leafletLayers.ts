@@ -82,7 +82,7 @@ export function drawTiles(map: L.Map, url: string, attribution?: string | null):
 }
 
 export const mapStyles = (colours: Palette) => `
-  div.leaflet-container { background: ${colours.field}; font: 12px ${FONTS.medium}; outline-offset: -2px; }
+  div.leaflet-container { background: ${colours.field}; font: 0.75rem ${FONTS.medium}; outline-offset: -2px; }
   .grid .leaflet-tile { box-shadow: inset 1px 1px ${colours.divider}; }
   div.spot { display: flex; align-items: center; justify-content: center; }
   .spot .dot { position: relative; box-sizing: border-box; border-radius: 50%; background: ${colours.muted}; }
@@ -94,6 +94,7 @@ export const mapStyles = (colours: Palette) => `
   div.leaflet-container .leaflet-bar { border: 0; border-radius: 12px; overflow: hidden; }
   div.leaflet-container .leaflet-bar a { width: ${TOUCH_TARGET}px; height: ${TOUCH_TARGET}px; line-height: ${TOUCH_TARGET}px;
     background: ${colours.card}; color: ${colours.text}; border-color: ${colours.divider}; outline-offset: -2px; }
+  div.leaflet-container .leaflet-control-scale-line { font-size: 12px; }
   div.leaflet-container .leaflet-control-scale-line, div.leaflet-container .leaflet-control-attribution {
     background: ${colours.field}; color: ${colours.secondary}; border-color: ${colours.border}; text-shadow: none; }
 `;

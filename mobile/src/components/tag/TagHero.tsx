@@ -1,6 +1,4 @@
 import type { Tag } from '@music-social/core';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { TagStep } from '../../hooks/useTagSession';
 import { Card, Column, Icon, Inline, Text } from '../ui';
 import { TagDisc } from './TagDisc';
@@ -28,10 +26,6 @@ export function TagHero({ tag, step }: { tag: Tag | null; step: TagStep }) {
   const [title, detail] = describe(tag, waiting);
   const message = 'message' in step ? step.message : undefined;
 
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
     <Column gap="md">
       <Column style={{ alignItems: 'center' }}>
@@ -41,7 +35,7 @@ export function TagHero({ tag, step }: { tag: Tag | null; step: TagStep }) {
           lit={waiting || tag?.paused === false}
           icon={tag?.paused && !waiting ? 'pause' : undefined}
         />
-        <Text variant="heading" centred>
+        <Text variant="heading" centred aria-live="polite">
           {title}
         </Text>
         <Text colour="secondary" centred>

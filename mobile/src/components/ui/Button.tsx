@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { type Colour, radius, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -34,7 +34,12 @@ interface ButtonProps {
 
 export function Spinner({ colour = 'accent', label = 'Loading' }: { colour?: Colour; label?: string }) {
   const { colours, reducedMotion } = useTheme();
-  if (reducedMotion) return <Icon name="hourglass-outline" colour={colour} />;
+  if (reducedMotion)
+    return (
+      <View accessible role="progressbar" aria-label={label}>
+        <Icon name="hourglass-outline" colour={colour} />
+      </View>
+    );
   return <ActivityIndicator size={20} color={colours[colour]} aria-label={label} />;
 }
 
@@ -49,7 +54,7 @@ export function Button({
   onPress,
   style,
 }: ButtonProps) {
-  const { colours } = useTheme();
+  const { colours, largeText } = useTheme();
   const chosen: { ink: Colour; fill?: Colour; edge?: Colour } = LOOKS[look];
   const { ink, fill, edge }: typeof chosen = disabled
     ? { ink: 'muted', fill: chosen.fill && 'field', edge: chosen.edge && 'divider' }
@@ -67,6 +72,7 @@ export function Button({
         SIZES[size],
         { backgroundColor: fill && colours[fill], borderColor: edge ? colours[edge] : 'transparent' },
         style,
+        largeText && styles.ownWidth,
       ]}
     >
       {busy ? (
@@ -109,5 +115,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     maxWidth: '100%',
   },
+  // Buttons that share a line wrap by the width of their words.
+  ownWidth: { flexBasis: 'auto' },
   iconButton: { alignItems: 'center' },
 });

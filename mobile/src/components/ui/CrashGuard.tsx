@@ -16,6 +16,7 @@ export class CrashGuard extends Component<{ onBack?(): void; children: ReactNode
     return (
       <Screen title="Something broke" onBack={this.props.onBack}>
         <EmptyState
+          failed
           icon="alert-circle-outline"
           message="This screen hit a problem. What you saved is safe."
           action={retry}

@@ -9,14 +9,16 @@ interface EmptyStateProps {
   icon: IconName;
   /** Names the absence, then the next step. */
   message: string;
+  /** Something went wrong, so the message is spoken as it appears. */
+  failed?: boolean;
   action?: { title: string; onPress(): unknown };
 }
 
-export function EmptyState({ icon, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, message, failed, action }: EmptyStateProps) {
   return (
     <Column gap="md" style={styles.centre}>
       <Icon name={icon} size={36} colour="muted" />
-      <Text colour="secondary" centred aria-live="polite">
+      <Text colour="secondary" centred aria-live="polite" role={failed ? 'alert' : undefined}>
         {message}
       </Text>
       {action && <Button look="outlined" {...action} />}

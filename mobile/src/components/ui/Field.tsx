@@ -1,16 +1,16 @@
-import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, radius, useTheme } from '../../theme';
+import { enlarged } from '../../theme/textScale';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Press } from './Press';
 import { Text } from './Text';
 
+const SHORT_PLACEHOLDER = 12;
+
 /** An error beside its field or form, spoken when it appears. */
 export function ErrorText({ children }: { children?: string }) {
-  useEffect(() => {
-    if (children && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(children);
-  }, [children]);
   return children ? (
     <Text variant="small" colour="danger" role="alert">
       {children}
@@ -33,6 +33,7 @@ export interface FieldProps extends TextInputProps {
 export function Field({
   label,
   labelHidden,
+  placeholder,
   error,
   hint,
   icon,
@@ -42,21 +43,37 @@ export function Field({
   onBlur,
   ...props
 }: FieldProps) {
-  const { colours, scheme } = useTheme();
+  const { colours, scheme, textScale, largeText } = useTheme();
   const [focused, setFocused] = useState(false);
   const borderColor = colours[error ? 'danger' : focused ? 'accent' : 'border'];
+  // A placeholder cannot wrap or scroll, so with large text a long one gives way to the label.
+  const cutOff = largeText && (placeholder?.length ?? 0) > SHORT_PLACEHOLDER;
+  const look = StyleSheet.flatten([
+    styles.input,
+    props.multiline && styles.multiline,
+    { color: colours.text },
+    style,
+  ]);
   return (
     <Column gap="xs">
-      {!labelHidden && (
+      {(!labelHidden || cutOff) && (
         <Text variant="smallLabel" colour="secondary" aria-hidden>
           {label}
         </Text>
       )}
-      <View style={[styles.box, { backgroundColor: colours.field, borderColor }]}>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colours.field, borderColor, outlineColor: borderColor },
+          focused && styles.focused,
+        ]}
+      >
         {icon && <Icon name={icon} colour="muted" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           aria-invalid={Boolean(error)}
+          placeholder={cutOff ? undefined : placeholder}
           placeholderTextColor={colours.muted}
           cursorColor={colours.accent}
           keyboardAppearance={scheme}
@@ -68,7 +85,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, { color: colours.text }, style]}
+          style={[look, enlarged(look, textScale)]}
           {...props}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -84,11 +101,12 @@ export function Field({
 }
 
 export function SearchField(props: FieldProps) {
+  const { largeText } = useTheme();
   return (
     <Field
       labelHidden
       icon="search"
-      placeholder={props.label}
+      placeholder={largeText ? 'Search' : props.label}
       returnKeyType="search"
       autoCorrect={false}
       autoCapitalize="none"
@@ -142,7 +160,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1.5,
   },
-  // The box's border shows the focus.
+  // Thicker as well as coloured, so that the focus shows on a field with an error too.
+  focused: { outlineWidth: 1, outlineStyle: 'solid' },
+  // The box shows the focus.
   input: {
     flex: 1,
     minWidth: 0,

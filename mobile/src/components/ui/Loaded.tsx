@@ -19,12 +19,14 @@ interface LoadedProps<Data> {
 /** Cached data whenever there is some; otherwise a skeleton or the failure, so a failed load never looks empty. */
 export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: LoadedProps<Data>) {
   const failure = query.error ? asFailure(query.error) : undefined;
-  if (failure?.status === 404) return <EmptyState icon="help-circle-outline" message={failure.message} />;
+  if (failure?.status === 404)
+    return <EmptyState icon="help-circle-outline" message={failure.message} failed />;
   if (query.currentData !== undefined) return children(query.currentData);
   if (!failure || query.isFetching) return skeleton;
   const icon = failure.status ? 'alert-circle-outline' : 'cloud-offline-outline';
   return (
     <EmptyState
+      failed
       icon={icon}
       message={failure.message}
       action={{ title: 'Try Again', onPress: query.refetch }}

@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { buzz, type Haptic } from '../../services/adapters/haptics';
+import { notePress } from '../../services/focus';
 import { TOUCH_TARGET, useTheme } from '../../theme';
 
 const Springy = Animated.createAnimatedComponent(Pressable);
@@ -20,6 +28,7 @@ interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPres
 /** Under every control: a label, a role, a thumb-sized target, a haptic, and a spring unless motion is reduced. */
 export function Press({ label, onPress, haptic = 'tap', role = 'button', style, ...props }: PressProps) {
   const { reducedMotion } = useTheme();
+  const control = useRef<View>(null);
   const depth = useSharedValue(0);
   const pressed = useAnimatedStyle(() => ({
     opacity: 1 - depth.get() * 0.2,
@@ -29,6 +38,7 @@ export function Press({ label, onPress, haptic = 'tap', role = 'button', style, 
 
   function press() {
     buzz(haptic);
+    notePress(role === 'tab' ? undefined : control);
     onPress();
   }
 
@@ -42,6 +52,7 @@ export function Press({ label, onPress, haptic = 'tap', role = 'button', style, 
   };
   return (
     <Springy
+      ref={control}
       role={role}
       aria-label={label}
       onPress={press}

@@ -69,12 +69,13 @@ export function Row({
   label,
   onPress,
 }: RowProps) {
-  const { colours } = useTheme();
+  const { colours, largeText } = useTheme();
   const lines = details.filter((line): line is string => Boolean(line));
+  const layout = [styles.content, largeText && styles.roomyContent];
   const content = (
     <>
       {leading}
-      <View style={styles.words}>
+      <View style={[styles.words, largeText && styles.roomyWords]}>
         <Text variant="label" colour={colour}>
           {title}
         </Text>
@@ -90,19 +91,19 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.row, { borderColor: colours.divider }]}>
+    <View style={[styles.row, largeText && styles.stacked, { borderColor: colours.divider }]}>
       {onPress ? (
         <Press
           label={label ?? [title, ...lines].join(', ')}
           role={role ?? (checked === undefined ? 'button' : 'checkbox')}
           aria-checked={checked}
           onPress={onPress}
-          style={styles.content}
+          style={layout}
         >
           {content}
         </Press>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={layout}>{content}</View>
       )}
       {action}
     </View>
@@ -119,6 +120,10 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 10,
   },
+  // With large text, whatever would squeeze the words moves to a line of its own.
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  roomyContent: { flexWrap: 'wrap', minWidth: 220 },
+  roomyWords: { minWidth: 170 },
   words: { flex: 1, minWidth: 0 },
   track: { width: 44, padding: 3, borderRadius: 13 },
   thumb: { width: 20, height: 20, borderRadius: 10 },

@@ -1,10 +1,12 @@
 /** The frame of every screen: safe areas, a header, room for the keyboard, and a body that scrolls. */
 import { createContext, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { IconButton, Spinner } from './Button';
+import { Footer, FormScroll } from './scrolling';
 import { Text } from './Text';
+import { BAR_GROWTH, Title, Untitled } from './Title';
 
 /** What the navigator adds to the screens inside it. */
 export const ScreenFrame = createContext<{ inTabs?: boolean; headerAction?: ReactNode; banner?: ReactNode }>(
@@ -52,19 +54,26 @@ export function Screen({
     paddingRight: right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colours.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, whose room is kept already.
+      keyboardVerticalOffset={-insets.paddingBottom}
+      style={[styles.fill, { backgroundColor: colours.page }]}
+    >
       <View style={[styles.fill, insets]}>
         {banner}
-        {title !== undefined && (
+        {title === undefined ? (
+          <Untitled />
+        ) : (
           <View style={[styles.header, variant === 'title' && styles.largeHeader]}>
             {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
             {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
             <View style={styles.fill}>
-              <Text variant={variant} role="heading">
+              <Title variant={variant} maxFontSizeMultiplier={variant === 'title' ? undefined : BAR_GROWTH}>
                 {title}
-              </Text>
+              </Title>
               {subtitle ? (
-                <Text variant="small" colour="secondary">
+                <Text variant="small" colour="secondary" maxFontSizeMultiplier={BAR_GROWTH}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -75,13 +84,13 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <FormScroll ref={scrollRef} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, { borderColor: colours.divider }]}>{footer}</View> : null}
+        {footer ? <Footer style={[styles.footer, { borderColor: colours.divider }]}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -110,10 +119,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.lg,
   },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  footer: { maxHeight: '50%', borderTopWidth: StyleSheet.hairlineWidth },
 });

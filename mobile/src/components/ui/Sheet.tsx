@@ -1,88 +1,46 @@
-/** Every bottom sheet, over react-native-modal. */
+/** Every bottom sheet. */
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Modal from 'react-native-modal';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton } from './Button';
 import { Inline } from './layout';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Footer, FormScroll } from './scrolling';
 import { SheetGrip } from './SheetGrip';
-import { Text } from './Text';
+import { BAR_GROWTH, Title } from './Title';
 
-interface SheetProps {
-  visible: boolean;
-  title: string;
-  onClose(): void;
-  /** After it has left the screen. On iOS, open another sheet or a system picker only from here. */
-  onHidden?(): void;
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
-export function Sheet({ visible, title, onClose, onHidden, footer, children }: SheetProps) {
-  const { colours, reducedMotion } = useTheme();
+export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?: ReactNode }) {
+  const { colours } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  // The library takes 0 for "unset", and knows nothing of reduced motion.
-  const timing = reducedMotion ? 1 : 250;
+  const { height } = useWindowDimensions();
   return (
-    <Modal
-      isVisible={visible}
-      aria-label={title}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={onHidden}
-      backdropOpacity={0.5}
-      // A backdrop of our own keeps it out of the focus order; the Close button does its job there.
-      customBackdrop={
-        <View
-          style={styles.backdrop}
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-      }
-      animationInTiming={timing}
-      animationOutTiming={timing}
-      backdropTransitionInTiming={timing}
-      backdropTransitionOutTiming={timing}
-      deviceWidth={width}
-      deviceHeight={height + top + bottom}
-      statusBarTranslucent
-      style={styles.modal}
-    >
+    <Overlay {...overlay}>
       <KeyboardAvoidingView
         behavior="padding"
-        pointerEvents="box-none"
+        // The keyboard covers the home bar, whose room is kept already.
+        keyboardVerticalOffset={-bottom}
         style={[styles.dock, { paddingTop: top + space.lg }]}
       >
-        <View
-          accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colours.sheet, paddingBottom: bottom + space.sm }]}
-        >
-          <SheetGrip onClose={onClose}>
+        <View style={[styles.sheet, { backgroundColor: colours.sheet, paddingBottom: bottom + space.sm }]}>
+          <SheetGrip onClose={overlay.onClose}>
             <Inline style={styles.header}>
-              <Text variant="subheading" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" colour="secondary" onPress={onClose} />
+              <Title variant="subheading" maxFontSizeMultiplier={BAR_GROWTH} style={styles.title}>
+                {overlay.title}
+              </Title>
+              <IconButton icon="close" label="Close" colour="secondary" onPress={overlay.onClose} />
             </Inline>
           </SheetGrip>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+          {footer ? <Footer style={{ maxHeight: height * 0.4 }}>{footer}</Footer> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: 'black' },
-  dock: { flex: 1, justifyContent: 'flex-end' },
+  dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -94,5 +52,4 @@ const styles = StyleSheet.create({
   header: { paddingLeft: space.gutter, paddingRight: space.sm },
   title: { flex: 1, minWidth: 0 },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '../../services/adapters/screenReader';
 import { onToast, type Toast } from '../../services/toasts';
 import { radius, space, useTheme } from '../../theme';
 import { Entrance } from './Entrance';
@@ -17,7 +18,7 @@ export function Toasts() {
   useEffect(
     () =>
       onToast((toast) => {
-        AccessibilityInfo.announceForAccessibility(toast.message);
+        announce(toast.message);
         setShown((earlier) =>
           [...earlier.filter(({ message }) => message !== toast.message), toast].slice(-MAX_SHOWN),
         );

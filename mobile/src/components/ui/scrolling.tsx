@@ -1,0 +1,75 @@
+/** The parts of a screen or sheet that scroll, so that neither the keyboard nor large text hides anything. */
+import { type ReactNode, type Ref, type RefObject, useEffect, useImperativeHandle, useRef } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { space } from '../../theme';
+
+/** Room under a field for its hint or error, and for the button that follows it. */
+const BENEATH = 120;
+/** Room over a field for its label. */
+const ABOVE = 28;
+
+/** Scrolls the field in use back into view once the keyboard has taken its room, which iOS leaves to the app. */
+export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const view = useRef({ top: 0, height: 0 });
+  useImperativeHandle(ref, () => scroller.current as ScrollView);
+
+  function reveal() {
+    if (!Keyboard.isVisible() || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
+      const bottomInView = top + height - view.current.height;
+      const y = Math.max(bottomInView, Math.min(bottomInView + BENEATH, top - ABOVE));
+      if (y > view.current.top) scroller.current?.scrollTo({ y, animated: false });
+    });
+  }
+
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', reveal);
+    return () => listener.remove();
+  });
+
+  return (
+    <ScrollView
+      ref={scroller}
+      innerViewRef={content as RefObject<View>}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        reveal();
+      }}
+      onFocus={reveal}
+      {...props}
+    />
+  );
+}
+
+/** Stays in view under the body. It takes no more than `maxHeight`, and scrolls beyond that. */
+export function Footer({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={[styles.footer, style]}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+});

@@ -90,6 +90,7 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   await expect(field(page, 'Message')).toBeHidden();
   await checkScreen(page, 'chat-closed');
   await button(page, 'Delete chat').click();
+  await checkScreen(page, 'chat-delete');
   await button(page, 'Delete Chat').click();
   await expect(page.getByRole('tab', { name: 'People' })).toBeVisible();
   await expect(button(page, /^Deleted user/)).toBeHidden();

@@ -135,11 +135,13 @@ test('a guest answers with no signal, and hears the spot move and the meetup end
   await button(host, 'Send Invitations').click();
   await expect(text(guest, /^Cleo$/)).toBeVisible();
   await button(host, 'Uninvite Cleo').click();
+  await checkScreen(host, 'meetup-uninvite');
   await button(host, 'Uninvite').click();
   await expect(text(guest, /^Cleo$/)).toBeHidden();
   expect(await onlyMeetup(cleo)).toBeUndefined();
 
   await button(host, 'Cancel Meetup').click();
+  await checkScreen(host, 'meetup-cancel');
   await button(host, 'Call It Off').click();
   await expect(text(guest, 'Ana called this meetup off.')).toBeVisible();
   await expect(button(guest, /I'm Going/)).toBeHidden();

@@ -65,6 +65,7 @@ test('acceptance 8: a listening post tops a connection’s Pulse, and a stranger
   await expect(text(b, 'Report sent.')).toBeVisible();
 
   await a.getByTestId('post').filter({ hasText: 'Ears still' }).getByLabel('Delete post').click();
+  await checkScreen(a, 'post-delete');
   await button(a, 'Delete').click();
   await expect(text(b, 'Ears still ringing.')).toBeHidden();
 });

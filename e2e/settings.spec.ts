@@ -43,6 +43,7 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   await expect(button(page, 'Report Ben')).toBeVisible();
   await checkScreen(page, 'ended');
   await button(page, 'Block Ben').click();
+  await checkScreen(page, 'block');
   await button(page, 'Block').click();
   await button(page, 'Back').click();
   await button(page, 'Blocked people').click();
@@ -58,6 +59,7 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   await checkScreen(page, 'settings-end');
 
   await button(page, 'Delete account').click();
+  await checkScreen(page, 'delete-account-first');
   await button(page, 'Continue').click();
   await button(page, 'Delete Forever').click();
   await expect(page.getByRole('alert').filter({ hasText: ana.handle })).toBeVisible();
@@ -85,6 +87,7 @@ test('signing out warns about what is unsent, clears the account, and keeps the 
   await page.getByRole('radio', { name: 'Light' }).click();
   await button(page, /^Sign out/).click();
   await expect(text(page, 'You have 1 unsent item.')).toBeVisible();
+  await checkScreen(page, 'sign-out');
   await button(page, 'Sign Out').click();
   await expect(text(page, 'Keep the people you meet.')).toHaveCSS('color', 'rgb(14, 18, 25)');
   await expect

@@ -18,7 +18,8 @@ async function openApp(phone, member, options = {}): Promise<Page> {
 const card = (page: Page, artist: string) => button(page, new RegExp(`^${artist}, `));
 const chip = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const plan = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-const marchDay = (page: Page, day: number) => page.getByTestId(`react-native-paper-dates-day-2027-2-${day}`);
+const marchDay = (page: Page, day: number) =>
+  page.getByRole('checkbox', { name: new RegExp(`day ${day} March 2027$`) });
 const attend = (member, show, status = 'going') => ok(member.put(`/shows/${show.id}/attendance`, { status }));
 
 async function setTime(page: Page, label: string, day: number, time: string) {
@@ -68,6 +69,7 @@ test('acceptance 3: a show that one fan adds is seen by another, and offered whe
   await expect(page.getByRole('alert').filter({ hasText: /clock/ })).toBeVisible();
   await expect(field(page, 'Start time')).toHaveValue('02:30');
   await button(page, 'Close').click();
+  await checkScreen(page, 'discard');
   await button(page, 'Keep Editing').click();
   await expect(field(page, 'Artist')).toHaveValue('Björk');
   await expect(field(page, 'Stage (optional)')).toHaveValue('Cellar');
@@ -146,6 +148,7 @@ test('acceptance 4: two fans who are going are listed as connections only once t
   await expect(text(bens, /^21:30$/)).toBeVisible();
 
   await button(adas, 'Cancel Show').click();
+  await checkScreen(adas, 'show-cancel');
   await button(adas, 'Mark Cancelled').click();
   await expect(text(bens, /^Cancelled$/)).toBeVisible();
   expect(await ok(ben.get(`/shows/${show.id}`))).toMatchObject({ cancelled: true, goingCount: 2 });
@@ -208,6 +211,9 @@ test("the list keeps each venue's clock, and its filters find what they should",
   await expect(card(tokyo, 'Wet')).toBeVisible();
   await chip(tokyo, 'Dates').click();
   await marchDay(tokyo, 5).click();
+  await expect(marchDay(tokyo, 5)).toHaveAccessibleName('Friday 5 March 2027');
+  await expect(marchDay(tokyo, 5)).toBeChecked();
+  await expect(marchDay(tokyo, 6)).not.toBeChecked();
   await checkScreen(tokyo, 'shows-dates');
   await button(tokyo, 'Show Fri 5 Mar').click();
   await expect(card(tokyo, 'Wet')).toHaveCount(0);

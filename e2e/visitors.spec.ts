@@ -79,6 +79,7 @@ test('the owner keeps or deletes visitors from a bare link, and a member finishe
   await openTab(owner, 'People');
   await button(owner, /^<b>Spam<\/b>, keep\?/).click();
   await button(owner, 'Delete').click();
+  await checkScreen(owner, 'visitor-delete');
   await button(owner, 'Delete Visitor').click();
   await expect(button(owner, /Spam/)).toBeHidden();
   await checkScreen(owner, 'people-waiting');

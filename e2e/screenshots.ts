@@ -22,7 +22,7 @@ const { mira, theo } = await seedDemo(
   new Date(),
 );
 const browser = await chromium.launch(launchOptions);
-const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
+const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, reducedMotion: 'no-preference' });
 await page.addInitScript((saved) => Object.assign(localStorage, saved), savedSession(mira));
 await page.goto(`${server.url}/app/`);
 

@@ -1,4 +1,5 @@
 /** `npm run gallery -- [screen…]` pictures each screen in every state and both themes, into .cache/gallery. */
+import { MINUTE } from '@music-social/core';
 import { chromium, type Page } from '@playwright/test';
 import fs from 'node:fs';
 import { startServer, type TestServer } from '../../server/test/support/server';
@@ -65,6 +66,7 @@ async function picture(state: State) {
   const server = await startServer();
   const scene = await SCENES[state](server);
   const page = await browser.newPage({ ...PHONE, serviceWorkers: state === 'offline' ? 'allow' : 'block' });
+  page.setDefaultNavigationTimeout(2 * MINUTE);
   for (const screen of due) {
     const caption = `${screen.name}: ${state}`;
     await reach(page, screen, state, server, scene).catch((error) => {

@@ -41,7 +41,7 @@ export function ArtistsField({ artists, onChange, error }: ArtistsFieldProps) {
         error={problem ?? error}
         hint={`${artists.length} of ${MAX_FAVOURITE_ARTISTS}`}
       />
-      <Inline wrap style={{ rowGap: 0 }}>
+      <Inline wrap style={{ rowGap: 4 }}>
         <Button title="Add Artist" icon="add" look="outlined" size="small" onPress={add} />
         {artists.map((artist) => (
           <Chip

@@ -10,6 +10,7 @@ import { showsApi } from '../../store/features/shows';
 import { placeTimeLabel } from '../../utils/placeTime';
 import { matchesSearch } from '../../utils/showList';
 import { Column, Row, SearchField, Text } from '../ui';
+import { ShowThumb } from './ShowArt';
 
 const MAX_CHOICES = 8;
 
@@ -55,6 +56,7 @@ export function ShowChooser({ selectedId, onChoose, forMeeting }: ShowChooserPro
           <Row
             key={show.id}
             role="radio"
+            leading={<ShowThumb artist={show.artist} />}
             title={show.artist}
             details={[show.venueName, placeTimeLabel(show)]}
             checked={show.id === selectedId}

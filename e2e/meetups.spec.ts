@@ -139,6 +139,10 @@ test('a guest answers with no signal, and hears the spot move and the meetup end
   await button(host, 'Uninvite').click();
   await expect(text(guest, /^Cleo$/)).toBeHidden();
   expect(await onlyMeetup(cleo)).toBeUndefined();
+  const link = encodeURIComponent((await onlyMeetup(ben)).shareUrl);
+  const outsider = await phone(cleo, { path: `/app/?link=${link}` });
+  await button(outsider, 'Open the Page').waitFor();
+  await checkScreen(outsider, 'meetup-uninvited');
 
   await button(host, 'Cancel Meetup').click();
   await checkScreen(host, 'meetup-cancel');

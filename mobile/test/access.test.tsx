@@ -115,13 +115,14 @@ test('with reduced motion, screens and sheets appear at once and the map jumps',
     for (const [event, listener] of AccessibilityInfo.addEventListener.mock.calls)
       if (event === 'reduceMotionChanged') listener(true);
   });
-  const [jump, glide] = ['setCamera', 'animateCamera'].map((name) => jest.spyOn(MapView.prototype, name));
   await tap('Add show');
   await type('Venue', 'Garage');
   await tap(/as a new venue$/);
   await tap('Pin It on the Map');
   await screen.findByTestId('google-map');
-  jump.mockClear();
+  const map = screen.UNSAFE_getByType(MapView).instance;
+  act(() => map.load());
+  const [jump, glide] = ['setCamera', 'animateCamera'].map((name) => jest.spyOn(map, name));
   await tap('Move 10 metres north');
   expect(jump).toHaveBeenCalledTimes(1);
   expect(glide).not.toHaveBeenCalled();

@@ -50,6 +50,10 @@ const waves: Motif = (width, random) => {
   return times(6, (line) => `M0 ${line * 21 - 6}${along(1, swell)}v9${along(-1, swell)}z`);
 };
 
+// The light that suits each of AVATAR_COLOURS; opposite hues turn muddy where they fade.
+const [CYAN, AMBER, PINK, LIME, ORANGE] = POSTER_LIGHTS;
+const LIGHTS = [CYAN, PINK, ORANGE, LIME, AMBER, CYAN, PINK, AMBER];
+
 const MOTIFS = [levels, grooves, spotlights, halftone, waves];
 
 function posterOf(artist: string, width: number) {
@@ -58,8 +62,13 @@ function posterOf(artist: string, width: number) {
     7,
   );
   const random = () => (seed = (seed * 75 + 74) % 65_537) / 65_537;
-  const oneOf = <Item,>(items: readonly Item[]) => items[Math.floor(random() * items.length)];
-  return { ground: oneOf(AVATAR_COLOURS), light: oneOf(POSTER_LIGHTS), path: oneOf(MOTIFS)?.(width, random) };
+  const below = (count: number) => Math.floor(random() * count);
+  const inks = below(LIGHTS.length);
+  return {
+    ground: AVATAR_COLOURS[inks],
+    light: LIGHTS[inks],
+    path: MOTIFS[below(MOTIFS.length)]?.(width, random),
+  };
 }
 
 interface ShowArtProps {

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
@@ -15,9 +15,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, message, failed, action }: EmptyStateProps) {
+  const { colours } = useTheme();
   return (
     <Column gap="md" style={styles.centre}>
-      <Icon name={icon} size={36} colour="muted" />
+      <View style={[styles.disc, { backgroundColor: colours[failed ? 'dangerTint' : 'accentTint'] }]}>
+        <Icon name={icon} size={36} colour={failed ? 'danger' : 'accent'} />
+      </View>
       <Text colour="secondary" centred aria-live="polite" role={failed ? 'alert' : undefined}>
         {message}
       </Text>
@@ -27,5 +30,6 @@ export function EmptyState({ icon, message, failed, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.md },
+  disc: { padding: space.md, borderRadius: radius.pill },
+  centre: { alignItems: 'center', paddingVertical: space.xl, paddingHorizontal: space.md },
 });

@@ -1,6 +1,6 @@
 /** The frame of every screen: safe areas, a header, room for the keyboard, and a body that scrolls. */
-import { createContext, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { IconButton, Spinner } from './Button';
@@ -25,7 +25,6 @@ interface ScreenProps {
   busy?: boolean;
   /** False when the body is a list or a map, which brings its own scrolling and gutters. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Stays in view under the body, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -39,7 +38,6 @@ export function Screen({
   actions,
   busy,
   scroll = true,
-  scrollRef,
   footer,
   children,
 }: ScreenProps) {
@@ -84,9 +82,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <FormScroll ref={scrollRef} contentContainerStyle={styles.body}>
-            {children}
-          </FormScroll>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

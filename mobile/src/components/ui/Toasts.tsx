@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../../services/adapters/screenReader';
@@ -8,10 +8,24 @@ import { Entrance } from './Entrance';
 import { Text } from './Text';
 
 const MAX_SHOWN = 4;
+const UNDER_THE_HEADER = 72;
 const readingTime = (message: string) => 2500 + message.length * 40;
 
-export function Toasts() {
+function Passing({ toast: { message, tone }, onRead }: { toast: Toast; onRead(): void }) {
   const { colours } = useTheme();
+  const leave = useEffectEvent(onRead);
+  useEffect(() => {
+    const timer = setTimeout(() => leave(), readingTime(message));
+    return () => clearTimeout(timer);
+  }, [message]);
+  return (
+    <Entrance style={[styles.toast, { backgroundColor: colours.card, borderColor: colours[tone] }]}>
+      <Text variant="smallLabel">{message}</Text>
+    </Entrance>
+  );
+}
+
+export function Toasts() {
   const { top } = useSafeAreaInsets();
   const [shown, setShown] = useState<Toast[]>([]);
 
@@ -26,25 +40,14 @@ export function Toasts() {
     [],
   );
 
-  const oldest = shown[0];
-  useEffect(() => {
-    if (!oldest) return;
-    const timer = setTimeout(
-      () => setShown((all) => all.filter((toast) => toast !== oldest)),
-      readingTime(oldest.message),
-    );
-    return () => clearTimeout(timer);
-  }, [oldest]);
-
   return (
-    <View role="status" style={[styles.host, { top: top + space.sm }]}>
-      {shown.map(({ id, message, tone }) => (
-        <Entrance
-          key={id}
-          style={[styles.toast, { backgroundColor: colours.card, borderColor: colours[tone] }]}
-        >
-          <Text variant="smallLabel">{message}</Text>
-        </Entrance>
+    <View role="status" style={[styles.host, { top: top + UNDER_THE_HEADER }]}>
+      {shown.map((toast) => (
+        <Passing
+          key={toast.id}
+          toast={toast}
+          onRead={() => setShown((all) => all.filter((other) => other !== toast))}
+        />
       ))}
     </View>
   );

@@ -67,6 +67,7 @@ function posterOf(artist: string, width: number) {
   return {
     ground: AVATAR_COLOURS[inks],
     light: LIGHTS[inks],
+    litAt: below(HEIGHT),
     path: MOTIFS[below(MOTIFS.length)]?.(width, random),
   };
 }
@@ -81,12 +82,19 @@ interface ShowArtProps {
 export function ShowArt({ artist, aspect, style }: ShowArtProps) {
   const id = useId().replace(/\W/g, '');
   const width = aspect * HEIGHT;
-  const { ground, light, path } = posterOf(artist, width);
+  const { ground, light, litAt, path } = posterOf(artist, width);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice">
         <Defs>
-          <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={width} y2={HEIGHT}>
+          <LinearGradient
+            id={id}
+            gradientUnits="userSpaceOnUse"
+            x1={0}
+            y1={HEIGHT - litAt}
+            x2={width}
+            y2={litAt}
+          >
             <Stop offset={0} stopColor={light} stopOpacity={0.15} />
             <Stop offset={1} stopColor={light} />
           </LinearGradient>

@@ -30,6 +30,6 @@ export function EmptyState({ icon, message, failed, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  disc: { padding: space.md, borderRadius: radius.pill },
+  disc: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   centre: { alignItems: 'center', paddingVertical: space.xl, paddingHorizontal: space.md },
 });

@@ -1,5 +1,5 @@
 /** The parts of a screen or sheet that scroll, so that neither the keyboard nor large text hides anything. */
-import { type ReactNode, type Ref, type RefObject, useEffect, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -18,11 +18,10 @@ const BENEATH = 120;
 const ABOVE = 28;
 
 /** Scrolls the field in use back into view once the keyboard has taken its room, which iOS leaves to the app. */
-export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+export function FormScroll(props: ScrollViewProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const view = useRef({ top: 0, height: 0 });
-  useImperativeHandle(ref, () => scroller.current as ScrollView);
 
   function reveal() {
     if (!Keyboard.isVisible() || !content.current) return;

@@ -28,10 +28,6 @@ async function lockEverything(trx: Db, userId: string) {
 
 /** A connection outlives the account only as a chat that the other side can read today. */
 async function reduceConnectionsToChats(trx: Db, userId: string) {
-  await sql`delete from meetings where scanner_id = ${userId} or owner_id = ${userId}
-    or connection_id = any(array(select id from connections where user_a = ${userId} or user_b = ${userId}))`.execute(
-    trx,
-  );
   await sql`delete from connections c where (user_a = ${userId} or user_b = ${userId}) and not (
     exists (select from edges where connection_id = c.id)
     and exists (select from messages where connection_id = c.id))`.execute(trx);

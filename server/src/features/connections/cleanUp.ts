@@ -4,10 +4,4 @@ import type { Db } from '../../db/database';
 export async function deleteLapsed(db: Db, now: Date): Promise<void> {
   await db.deleteFrom('missed_scans').where('lapses_at', '<=', now).execute();
   await db.deleteFrom('connections').where('user_a', 'is', null).where('user_b', 'is', null).execute();
-  await db
-    .deleteFrom('meetings')
-    .where('scanner_id', 'is', null)
-    .where('owner_id', 'is', null)
-    .where('connection_id', 'is', null)
-    .execute();
 }

@@ -11,12 +11,12 @@ interface Correction {
   showId: string | null;
 }
 
-const meetingsAt = (db: Db, showId: string, userId: string) =>
-  db
-    .selectFrom('meetings')
-    .select('meetings.id')
-    .where('meetings.show_id', '=', showId)
-    .where(sql<boolean>`(scanner_id = ${userId} or owner_id = ${userId})`);
+async function metAnyoneAt(db: Db, showId: string, userId: string) {
+  // The offset keeps this to the member's meetings, however many the show has.
+  const { rows } = await sql`select from (select show_id from meetings_of(${userId}) offset 0) theirs
+    where show_id = ${showId} limit 1`.execute(db);
+  return rows.length > 0;
+}
 
 /** Sets, changes or clears a meeting's show, and undoes what the wrong one did. Run in a transaction. */
 export async function correctMeeting(trx: Db, now: Date, correction: Correction): Promise<void> {
@@ -60,7 +60,7 @@ export async function correctMeeting(trx: Db, now: Date, correction: Correction)
   if (!wrongId) return;
 
   for (const userId of [memberId, peerId]) {
-    if (await meetingsAt(trx, wrongId, userId).limit(1).executeTakeFirst()) continue;
+    if (await metAnyoneAt(trx, wrongId, userId)) continue;
     const theirs = sql<boolean>`user_id = ${userId} and show_id = ${wrongId}`;
     await trx.deleteFrom('journal_entries').where(theirs).execute();
 

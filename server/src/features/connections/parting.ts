@@ -1,4 +1,5 @@
 /** Remove, Block and Unblock. To the other person, the first two look the same. */
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { inTransaction } from '../../db/statements';
 import { notFound } from '../../http/errors';
@@ -112,13 +113,7 @@ export async function unblock(services: Services, memberId: string, otherId: str
       .where(({ not, fn }) => not(fn<boolean>('blocked_pair', ['user_a', 'user_b'])))
       .executeTakeFirst();
     if (!lifted || !connection) return undefined;
-    await trx
-      .insertInto('edges')
-      .values([
-        { member_id: memberId, peer_id: otherId, connection_id: connection.id },
-        { member_id: otherId, peer_id: memberId, connection_id: connection.id },
-      ])
-      .execute();
+    await sql`select open_edges(${connection.id}, ${memberId}, ${otherId}, false)`.execute(trx);
     return connection.id;
   });
   if (restoredId) await publishConnection(services, restoredId);

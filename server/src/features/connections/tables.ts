@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 export interface ConnectionTables {
   connections: {
-    id: Generated<string>;
+    id: string;
     user_a: string | null;
     user_b: string | null;
     method: 'qr' | 'nfc';
@@ -14,8 +14,8 @@ export interface ConnectionTables {
     peer_id: string;
     connection_id: string;
     unseen: Generated<boolean>;
-    shared_artist_count: Generated<number>;
-    last_met_at: Generated<Date>;
+    shared_artist_count: number;
+    last_met_at: Date;
     last_show_id: string | null;
   };
   meetings: {
@@ -23,8 +23,8 @@ export interface ConnectionTables {
     connection_id: string | null;
     show_id: string | null;
     met_at: Date;
-    scanner_id: string | null;
-    owner_id: string | null;
+    scanner_id: string;
+    owner_id: string;
     began_connection: Generated<boolean>;
     chooser_id: string | null;
     status_before: AttendanceStatus | null;

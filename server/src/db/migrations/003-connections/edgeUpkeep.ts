@@ -25,20 +25,14 @@ begin
     where m.connection_id = connection order by s.starts_at desc, s.id limit 1);
 end $$;
 
-create function fill_edge() returns trigger language plpgsql as $$
+-- Lets a connected pair see each other. With a notice, the other is shown that it happened.
+create function open_edges(connection uuid, one uuid, other uuid, notice boolean) returns void language plpgsql as $$
 begin
-  -- The two edges of a pair have the same summary, so the second copies it.
-  select shared_artist_count, last_show_id, last_met_at
-  into new.shared_artist_count, new.last_show_id, new.last_met_at
-  from edges where member_id = new.peer_id and peer_id = new.member_id;
-  if found then return new; end if;
-  new.shared_artist_count := cardinality(shared_artists(new.member_id, new.peer_id));
-  new.last_show_id := last_show_of(new.connection_id);
-  new.last_met_at := coalesce((select max(met_at) from meetings where connection_id = new.connection_id),
-    (select created_at from connections where id = new.connection_id));
-  return new;
+  insert into edges (member_id, peer_id, connection_id, unseen, shared_artist_count, last_met_at, last_show_id)
+  select member, peer, connection, unseen, (select cardinality(shared_artists(one, other))),
+    (select coalesce(max(met_at), 'epoch') from meetings where connection_id = connection), (select last_show_of(connection))
+  from (values (one, other, false), (other, one, notice)) sides (member, peer, unseen);
 end $$;
-create trigger fill_edge before insert on edges for each row execute function fill_edge();
 
 create function follow_meeting() returns trigger language plpgsql as $$
 begin
@@ -46,8 +40,9 @@ begin
   where connection_id = new.connection_id;
   return null;
 end $$;
-create trigger follow_meeting after insert or update of show_id on meetings
-  for each row execute function follow_meeting();
+create trigger follow_new_meeting after insert on meetings
+  for each row when (not new.began_connection) execute function follow_meeting();
+create trigger follow_meeting after update of show_id on meetings for each row execute function follow_meeting();
 
 create function recount_shared_artists(ids uuid[]) returns void language plpgsql as $$
 begin
@@ -88,20 +83,20 @@ create function follow_attendance() returns trigger language plpgsql as $$
 declare
   changed attendance := coalesce(new, old);
   show_is_gone boolean;
+  peers uuid[];
 begin
-  if (old.status is not distinct from 'attended') = (new.status is not distinct from 'attended')
-      and coalesce(old.show_id = new.show_id, true)
-    or not exists (select from users where id = changed.user_id) then
+  if (old.status is not distinct from 'attended') = (new.status is not distinct from 'attended') then
     return null;
   end if;
   perform from shows where id = changed.show_id for no key update;
   show_is_gone := not found;
   -- The offset keeps this to one probe for each connection, however big the crowd.
-  perform recount_shared_artists(array(
-    select connection_id from edges e
-    where member_id = changed.user_id and (show_is_gone or exists (
-      select from attendance a
-      where a.user_id = e.peer_id and a.show_id in (old.show_id, new.show_id) and a.status = 'attended' offset 0))));
+  peers := array(select peer_id from edges e where member_id = changed.user_id and (show_is_gone or exists (
+    select from attendance where user_id = e.peer_id and show_id = changed.show_id and status = 'attended' offset 0)));
+  if cardinality(peers) > 0 then
+    perform recount_shared_artists(array(
+      select (select connection_id from edges where member_id = changed.user_id and peer_id = peer) from unnest(peers) peer));
+  end if;
   return null;
 end $$;
 create trigger follow_attendance after insert or update or delete on attendance

@@ -13,6 +13,8 @@ import { parcelJoiner, toParcels } from './parcels';
 const RELAY_NAME = 'music-social relay';
 const CHANNEL = 'music_social';
 const ROLL_CALL_INTERVAL = 2 * SECOND;
+/** Milliseconds between batches, at least. Each NOTIFY takes a lock that the whole database shares. */
+const BATCH_GAP = 20;
 const RECONNECT_DELAY = SECOND / 2;
 
 interface Batch {
@@ -114,7 +116,8 @@ export class Relay {
         if (due) {
           due = false;
           if (await this.#someNodeVanished(client)) events.endEveryStream();
-        } else if (this.#outgoing.length) await this.#notify(client, 'present');
+        } else if (this.#outgoing.length)
+          await Promise.all([this.#notify(client, 'present'), sleep(BATCH_GAP)]);
         else await new Promise<void>((resolve) => (this.#wake = resolve));
       }
       await this.#notify(client, 'leaving');

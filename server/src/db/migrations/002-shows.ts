@@ -40,8 +40,14 @@ create table shows (
   stage text,
   cancelled boolean not null default false,
   going_count integer not null default 0,
-  -- The venue's grid cell, kept by triggers, so that a city's list is read in order from one index.
+  -- Triggers keep these six from the show and its venue, so that a list reads one index and joins nothing.
   cell integer not null,
+  lat double precision not null,
+  lng double precision not null,
+  city_id text not null,
+  search_key text not null,
+  -- The members of a Show's JSON that are the same for every viewer, without the braces.
+  fixed_json text not null,
   -- The start that others planned for, once the show has been moved. Further moves are measured from it.
   moved_from timestamptz(3),
   -- For an imported event: a digest of its UID, and which date of a repeating one this is.
@@ -60,19 +66,30 @@ create index on shows (import_uid) where import_uid is not null;
 
 create function place_show() returns trigger language plpgsql as $$
 begin
-  select grid_cell(lat, lng) into new.cell from venues where id = new.venue_id;
+  select grid_cell(v.lat, v.lng), v.lat, v.lng, city_id, new.artist_key || ' ' || name_key,
+    left(substr(row_to_json(fixed)::text, 2), -1)
+  into new.cell, new.lat, new.lng, new.city_id, new.search_key, new.fixed_json
+  from (select * from venues where id = new.venue_id for share) v, lateral (
+    select new.id, new.artist, v.name, v.id, v.lat, v.lng, v.time_zone, new.starts_local, new.ends_local, new.stage,
+      new.cancelled
+  ) fixed (id, artist, "venueName", "venuePlaceId", lat, lng, "timeZone", "startsAt", "endsAt", stage, cancelled);
   return new;
 end $$;
-create trigger place_show before insert or update of venue_id on shows
+create trigger place_show
+  before insert or update of artist, artist_key, venue_id, starts_local, ends_local, stage, cancelled on shows
   for each row execute function place_show();
 
-create function move_shows() returns trigger language plpgsql as $$
+-- Where a city has had venues added for it, which may be far from its centre.
+create table city_cells (city_id text, cell integer, primary key (city_id, cell));
+
+create function follow_venue() returns trigger language plpgsql as $$
 begin
-  update shows set cell = grid_cell(new.lat, new.lng) where venue_id = new.id;
+  insert into city_cells values (new.city_id, grid_cell(new.lat, new.lng)) on conflict do nothing;
+  if tg_op = 'UPDATE' then update shows set venue_id = venue_id where venue_id = new.id; end if;
   return null;
 end $$;
-create trigger move_shows after update on venues
-  for each row when (grid_cell(old.lat, old.lng) <> grid_cell(new.lat, new.lng)) execute function move_shows();
+create trigger follow_venue after insert or update of name, name_key, lat, lng, time_zone, city_id on venues
+  for each row execute function follow_venue();
 
 create table attendance (
   user_id uuid not null references users on delete cascade,

@@ -1,4 +1,4 @@
-import DataLoader from 'dataloader';
+import { batched } from '../../db/batched';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { Refusal } from '../../http/errors';
@@ -27,6 +27,11 @@ const findSessions = prepared<Session & { tokenHash: string }, [string[]]>(
   from sessions s where s.token_hash = any($1)`,
 );
 
+const findSession = batched<string, Session>(async (pool, hashes) => {
+  const found = new Map((await findSessions(pool, hashes)).map((row) => [row.tokenHash, row]));
+  return hashes.map((hash) => found.get(hash));
+});
+
 export async function startSession(db: Db, accountId: string, now: Date): Promise<string> {
   const token = randomCode(32);
   await db
@@ -46,21 +51,12 @@ export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to contin
 
 /** Every route needs a session unless its config opts out. */
 export const requireSessions: Routes = (app, { pool }) => {
-  // Requests that arrive together share one query. Nothing is cached, so an ended session fails at once.
-  const sessions = new DataLoader<string, Session | undefined>(
-    async (hashes) => {
-      const found = new Map((await findSessions(pool, [...hashes])).map((row) => [row.tokenHash, row]));
-      return hashes.map((hash) => found.get(hash));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
-
   app.decorateRequest('session');
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const session = token && (await sessions.load(digest(token)));
+    const session = token && (await findSession(pool, digest(token)));
     if (!session) throw signedOut();
     if (!session.onboarded && access !== 'account') {
       throw new Refusal(403, 'onboarding_needed', 'Finish your profile first.');

@@ -1,6 +1,7 @@
 /** Whose a token or tag is, and whether it still works. */
 import { ALLOWED_CLOCK_DRIFT, deriveToken, readToken, TAG_ID, type TokenClaims } from '@music-social/core';
 import { timingSafeEqual } from 'node:crypto';
+import { batched } from '../../db/batched';
 import { prepared } from '../../db/prepared';
 import type { Services } from '../../services';
 import { later } from '../../time/clock';
@@ -18,24 +19,41 @@ type ResolvedCode =
   | { state: 'live'; ownerId: string; method: 'qr' | 'nfc'; claims?: TokenClaims; issuedAt?: Date }
   | { state: 'expired'; ownerId: string; method: 'qr'; claims: TokenClaims; issuedAt: Date };
 
-type Lookup = [keyId: string | null, tagId: string | null, handle: string | null, showId: string | null];
+interface Lookup {
+  keyId?: string;
+  tagId?: string;
+  handle?: string;
+  showId: string | null;
+}
 
-/** The first of the two statements behind POST /connections. `(select …)` stops a null from getting its own plan. */
-export const findCodeOwner = prepared<
-  { ownerId: string; secret: string | null; showStartsAt: Date | null },
-  Lookup
->(
-  'find-code-owner',
+interface Owner {
+  ownerId: string;
+  secret: string | null;
+  showStartsAt: Date | null;
+}
+
+/** The first of the two statements behind POST /connections. It takes a list of lookups, as JSON. */
+export const findCodeOwners = prepared<Owner & { place: number }, [lookups: string]>(
+  'find-code-owners',
   /* sql */ `
-  select a.id as "ownerId", code.secret, (select starts_at from shows where id = (select $4::uuid)) as "showStartsAt"
-  from (
-    select account_id, connect_secret from sessions where connect_key_id = (select $1::text)
-    union all
-    select owner_id, null from tags where id = (select $2::text) and state = 'active'
-  ) code (owner_id, secret)
-  join accounts a on a.id = code.owner_id and a.suspended_at is null
-  where (select $3::text) is null or a.id = (select account_id from handles where handle = (select $3))`,
+  select place::integer, owner.id as "ownerId", secret, (select starts_at from shows where id = "showId") as "showStartsAt"
+  from rows from (json_to_recordset((select $1::json)) as ("keyId" text, "tagId" text, handle text, "showId" uuid))
+    with ordinality asked ("keyId", "tagId", handle, "showId", place),
+    lateral (
+      select account_id, connect_secret from sessions where connect_key_id = "keyId"
+      union all
+      select owner_id, null from tags where id = "tagId" and state = 'active'
+      offset 0
+    ) owner (id, secret)
+  where (select suspended_at is null from accounts where id = owner.id)
+    and (handle is null or owner.id = (select account_id from handles h where h.handle = asked.handle))`,
 );
+
+const findCodeOwner = batched<Lookup, Owner>(async (pool, lookups) => {
+  const rows = await findCodeOwners(pool, JSON.stringify(lookups));
+  const found = new Map(rows.map(({ place, ...owner }) => [place - 1, owner]));
+  return lookups.map((_, index) => found.get(index));
+});
 
 const DEAD = { state: 'dead' } as const;
 
@@ -50,13 +68,8 @@ export async function resolveCode(
   if (claims ? claims.issuedAt > later(now, ALLOWED_CLOCK_DRIFT) : !TAG_ID.test(tagId)) return DEAD;
   if (handle !== undefined && !/^\w+$/.test(handle)) return DEAD;
 
-  const [found] = await findCodeOwner(
-    pool,
-    claims?.keyId ?? null,
-    claims ? null : tagId,
-    handle?.toLowerCase() ?? null,
-    showId,
-  );
+  const code = claims ? { keyId: claims.keyId } : { tagId };
+  const found = await findCodeOwner(pool, { ...code, handle: handle?.toLowerCase(), showId });
   if (!found) return DEAD;
   const { secret, ...owner } = found;
   if (!claims || secret === null) return { state: 'live', method: 'nfc', ...owner };

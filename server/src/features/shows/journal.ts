@@ -39,7 +39,7 @@ const selectEntries = prepared<
     from met join users u on u.id = met.peer_id where met.show_id in (select id from page) group by 1
   )
   select ${showJson} as show, coalesce(company.people, '[]') as people, s.starts_at
-  from page join shows s using (id) left join company using (id) join venues v on v.id = s.venue_id
+  from page join shows s using (id) left join company using (id)
   order by s.starts_at desc, s.id desc`,
 );
 

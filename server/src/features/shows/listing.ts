@@ -13,7 +13,7 @@ import { prepared } from '../../db/prepared';
 import { readCursor, timeAndId, writeCursor } from '../../http/paging';
 import { writePlaceTime } from '../../time/wallClock';
 import { cellsAround, CITY_RADIUS_METERS } from './area';
-import { showJson } from './showJson';
+import { showText } from './showJson';
 
 const SHOWS_PER_PAGE = 30;
 // No zone is further than this from UTC.
@@ -51,27 +51,15 @@ const CONNECTIONS = /* sql */ `and s.id in (
   select a.show_id from edges e join attendance a on a.user_id = e.peer_id
   where e.member_id = $1 and a.status <> 'interested')`;
 
-// The cells near the centre, and those of venues added for the city, found by hopping along their index.
 const CELLS = /* sql */ `
-  with recursive added(cell) as (
-    select min(grid_cell(lat, lng)) from venues where city_id = (select $2::text)
-    union all
-    select (select min(grid_cell(lat, lng)) from venues where city_id = (select $2) and grid_cell(lat, lng) > cell)
-    from added where cell is not null)
-  select unnest((select $5::integer[])) union select cell from added where cell is not null`;
+  select unnest((select $5::integer[])) union select cell from city_cells where city_id = (select $2::text)`;
 
 // One test, because the planner would multiply its guesses at each part and expect no rows at all.
-// The search comes first, since it turns most rows away without a look at their venue.
-const WANTED = /* sql */ `case
-  when (select $11::text) = '' or strpos(s.artist_key, $11) > 0
-    or s.venue_id in (select id from venues where strpos(name_key, (select $11)) > 0)
-  then (
-    select s.over_at > $7::timestamptz and s.starts_local collate "C" < $10
-      and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
-      and ($2::text is null or v.city_id = $2 or meters_apart(v.lat, v.lng, $3, $4) <= ${CITY_RADIUS_METERS})
-      and ($6::uuid is null or v.id = $6)
-    from venues v where v.id = s.venue_id)
-  end`;
+const WANTED = /* sql */ `(strpos(s.search_key, $11) > 0 and s.over_at > $7::timestamptz
+  and s.starts_local collate "C" < $10
+  and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
+  and ($2::text is null or s.city_id = $2 or meters_apart(s.lat, s.lng, $3, $4) <= ${CITY_RADIUS_METERS})
+  and ($6::uuid is null or s.venue_id = $6)) is true`;
 
 const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 
@@ -79,40 +67,35 @@ const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 function build({ atVenue, mine, connections, past }: Kind) {
   const order = past ? 'starts_at desc, id desc' : 'starts_at, id';
   const firstRows = `order by ${order} limit (select ${SHOWS_PER_PAGE + 1})`;
+  // One bound at each end: given two, the index may start from the looser.
   const inRange = (longest: string) =>
-    /* sql */ `s.starts_at <= (select $8::timestamptz) and ${
-      past
-        ? `(s.starts_at, s.id) < ((select $12::timestamptz), $13::uuid)
-        and (s.starts_at, s.id) > ($7::timestamptz - ${longest}, '${FIRST_ID}')`
-        : `(s.starts_at, s.id) > ((select greatest($12::timestamptz, $7::timestamptz - ${longest})), $13::uuid)`
-    }`;
+    past
+      ? /* sql */ `s.starts_at > (select $7::timestamptz) - ${longest}
+        and (s.starts_at, s.id) < ((select least($12::timestamptz, $8::timestamptz + '1 ms')), $13::uuid)`
+      : /* sql */ `s.starts_at <= (select $8::timestamptz)
+        and (s.starts_at, s.id) > ((select greatest($12::timestamptz, $7::timestamptz - ${longest})), $13::uuid)`;
+  const columns = 's.id, s.starts_at, s.going_count, s.fixed_json';
   // A whole city is too much to sort, so each of its cells gives one page in index order, and those are merged.
   const wholeCity = /* sql */ `
     select found.* from cells, (values (false, interval '12 hours'), (true, ${LONGEST_SHOW})) kind(is_long, longest),
       lateral (
-        select * from shows s
+        select ${columns} from shows s
         where s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long
           and ${inRange('kind.longest')} and ${WANTED}
         ${firstRows}) found
     ${firstRows}`;
-  // `offset 0` sorts first, so that the costly test stops once the page is full.
   const narrowed = /* sql */ `
-    select * from (
-      select * from shows s where ${inRange(LONGEST_SHOW)}
-        ${atVenue ? AT_VENUE : ''} ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
-      order by ${order} offset 0) s
-    where ${WANTED} ${firstRows}`;
+    select ${columns} from shows s where ${inRange(LONGEST_SHOW)} and ${WANTED}
+      ${atVenue ? AT_VENUE : ''} ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
+    ${firstRows}`;
   return prepared<{ items: string; last_start: Date | null; last_id: string | null }, Values>(
     `shows:${[atVenue, mine, connections, past].map((flag) => Number(Boolean(flag))).join('')}`,
     /* sql */ `
-    with cells(cell) as (${CELLS}), page as (${atVenue || mine || connections ? narrowed : wholeCity})
-    select array_to_json(array(
-        select (select ${showJson} from venues v where v.id = s.venue_id)
-        from (select * from page order by ${order} limit ${SHOWS_PER_PAGE}) s))::text as items,
-      last.starts_at as last_start, last.id::text as last_id
-    from (select) one left join (
-      select starts_at, id from page where (select count(*) from page) > ${SHOWS_PER_PAGE}
-      order by ${order} offset ${SHOWS_PER_PAGE - 1} limit 1) last on true`,
+    with cells (cell) as (${CELLS})
+    select concat('[', array_to_string((array_agg(${showText}))[:${SHOWS_PER_PAGE}], ','), ']') as items,
+      (array_agg(starts_at))[${SHOWS_PER_PAGE}] as last_start,
+      case when count(*) > ${SHOWS_PER_PAGE} then (array_agg(id))[${SHOWS_PER_PAGE}]::text end as last_id
+    from (${atVenue || mine || connections ? narrowed : wholeCity}) s`,
   );
 }
 

@@ -4,14 +4,14 @@ import { z } from 'zod';
 import { prepared } from '../../db/prepared';
 import { notFound } from '../../http/errors';
 import { readCursor, timeAndId, toPage } from '../../http/paging';
-import { connectionsGoing, showFields, showJson } from './showJson';
+import { connectionsGoing, showJson } from './showJson';
 
 const ATTENDEES_PER_PAGE = 50;
 const PLANS_PER_PAGE = 200;
 
 const selectShow = prepared<{ show: Show }, [viewerId: string, showId: string]>(
   'show',
-  /* sql */ `select ${showJson} as show from shows s join venues v on v.id = s.venue_id where s.id = $2`,
+  /* sql */ `select ${showJson} as show from shows s where s.id = $2`,
 );
 
 export async function readShow(pool: pg.Pool, viewerId: string, showId: string): Promise<Show> {
@@ -23,7 +23,7 @@ export async function readShow(pool: pg.Pool, viewerId: string, showId: string):
 const selectDetail = prepared<{ show: ShowDetail }, [viewerId: string, showId: string]>(
   'show-detail',
   /* sql */ `
-  select json_build_object(${showFields}, 'address', v.address, 'connectionsGoing', ${connectionsGoing('all')},
+  select ${showJson} || jsonb_build_object('address', v.address, 'connectionsGoing', ${connectionsGoing('all')},
     'canEdit', s.created_by is not distinct from $1,
     'overlaps', (
       select coalesce(json_agg(json_build_object('id', other.id, 'artist', other.artist, 'venueName', place.name,
@@ -88,7 +88,7 @@ const selectPlans = prepared<
   'plans',
   /* sql */ `
   select ${showJson} as show, s.starts_at
-  from attendance mine join shows s on s.id = mine.show_id join venues v on v.id = s.venue_id
+  from attendance mine join shows s on s.id = mine.show_id
   where mine.user_id = $1 and (s.over_at > $2 or (mine.status = 'going' and not s.cancelled))
     and ($3::timestamptz is null or (s.starts_at, s.id) > ($3, $4::uuid))
   order by s.starts_at, s.id limit ${PLANS_PER_PAGE + 1}`,

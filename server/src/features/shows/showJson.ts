@@ -1,4 +1,4 @@
-/** SQL that builds a Show from a show `s` and its venue `v`, as the member in `$1` sees it. */
+/** SQL that builds a Show from a show `s`, as the member in `$1` sees it. */
 
 const FACES = 5;
 // Above this it is cheaper to look through the viewer's connections than through the crowd.
@@ -11,9 +11,9 @@ export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name
  * The viewer's connections who are going or went. `is true` has them hashed once for a whole list of shows,
  * and `offset 0` keeps each check against a crowd a single index probe.
  */
-export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
-  select coalesce(json_agg(person_json(u) order by u.name_key, u.id), '[]')
-  from users u where u.id = any(case when s.going_count <= ${CROWD}
+export const connectionsGoing = (limit: number | 'all') => /* sql */ `array_to_json(array(
+  select (select person_json(u) from users u where u.id = going.id)
+  from unnest(case when s.going_count <= ${CROWD}
     then array(
       select a.user_id from attendance a
       where a.show_id = s.id and a.status <> 'interested'
@@ -24,12 +24,13 @@ export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
       where e.member_id = (select $1) and exists (
         select from attendance a where a.user_id = e.peer_id and a.show_id = s.id and a.status <> 'interested' offset 0)
       order by e.peer_id limit ${limit})
-  end))`;
+  end) going (id)
+  order by (select name_key from users where id = going.id), going.id))`;
 
-export const showFields = /* sql */ `'id', s.id, 'artist', s.artist, 'venueName', v.name, 'venuePlaceId', v.id,
-  'lat', v.lat, 'lng', v.lng, 'timeZone', v.time_zone, 'startsAt', s.starts_local, 'endsAt', s.ends_local,
-  'stage', s.stage, 'cancelled', s.cancelled, 'goingCount', s.going_count,
-  'myStatus', (select status from attendance where user_id = $1 and show_id = s.id),
-  'faces', case when s.going_count = 0 then '[]' else ${connectionsGoing(FACES)} end`;
+/** JSON as text, which a list joins without parsing. The viewer's plans are hashed once too. */
+export const showText = /* sql */ `concat('{', s.fixed_json, ',"goingCount":', s.going_count, ',"myStatus":',
+  case when s.id in (select show_id from attendance where user_id = (select $1::uuid))
+    then (select to_json(status) from attendance where user_id = $1 and show_id = s.id) else 'null' end,
+  ',"faces":', case when s.going_count = 0 then '[]' else ${connectionsGoing(FACES)} end, '}')`;
 
-export const showJson = /* sql */ `json_build_object(${showFields})`;
+export const showJson = /* sql */ `${showText}::jsonb`;

@@ -25,7 +25,6 @@ export interface ShowTables {
     stage: string | null;
     cancelled: Generated<boolean>;
     going_count: Generated<number>;
-    cell: Generated<number>;
     moved_from: Date | null;
     import_uid: string | null;
     import_date: string | null;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { listTables } from '../src/db/catalogue';
 import { expect, test } from 'vitest';
 import { CITIES, connect, ok } from './support/client';
 import { itemsOf } from './support/connecting';
@@ -11,7 +12,7 @@ const server = await serverForSuite();
 /** The names of the tables in which any row holds any of these texts. */
 async function tablesHolding(...texts) {
   const names = [];
-  for (const { name } of await server.db.introspection.getTables()) {
+  for (const { name } of await listTables(server.db)) {
     const { rows } = await sql`select from ${sql.table(name)} t where t::text ~ ${texts.join('|')}`.execute(
       server.db,
     );

@@ -56,7 +56,7 @@ create table shows (
   created_by uuid references users on delete set null
 );
 create index on shows (venue_id, starts_at, id);
-create index on shows (venue_id, artist_key, starts_at);
+create index on shows (artist_key, venue_id, starts_at);
 -- Long shows are indexed apart, so that finding what is still running looks back only hours for the rest.
 create index on shows (cell, (over_at - starts_at > interval '12 hours'), starts_at, id);
 create index on shows using gin (artist_key gin_trgm_ops);

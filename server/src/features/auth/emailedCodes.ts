@@ -56,7 +56,10 @@ export async function redeemCode({ db, clock }: Services, { email, purpose, ip }
   const isRight = sql<boolean>`code_hash = ${hashOf(email, code)}`;
   const tried = await db
     .updateTable('emailed_codes')
-    .set({ tries: sql`case when ${isRight} then ${MAX_TRIES} else tries + 1 end` })
+    .set({
+      tries: sql`case when ${isRight} then ${MAX_TRIES} else tries + 1 end`,
+      expires_at: sql`case when ${isRight} then ${now} else expires_at end`,
+    })
     .where((row) => row.and({ email, purpose }))
     .where('tries', '<', MAX_TRIES)
     .where('expires_at', '>', now)

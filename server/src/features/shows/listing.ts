@@ -55,11 +55,13 @@ const CELLS = /* sql */ `
   select unnest((select $5::integer[])) union select cell from city_cells where city_id = (select $2::text)`;
 
 // One test, because the planner would multiply its guesses at each part and expect no rows at all.
-const WANTED = /* sql */ `(strpos(s.search_key, $11) > 0 and s.over_at > $7::timestamptz
-  and s.starts_local collate "C" < $10
-  and (s.starts_local collate "C" >= $9 or left(s.ends_local, 19) collate "C" > $9)
-  and ($2::text is null or s.city_id = $2 or meters_apart(s.lat, s.lng, $3, $4) <= ${CITY_RADIUS_METERS})
-  and ($6::uuid is null or s.venue_id = $6)) is true`;
+// With no city or no venue given, that part is null, and passes.
+const WANTED = /* sql */ `(strpos(s.search_key, (select $11::text)) > 0 and s.over_at > (select $7::timestamptz)
+  and s.starts_at <= (select $8::timestamptz) and s.starts_local collate "C" < (select $10::text)
+  and (s.starts_local collate "C" >= (select $9::text) or left(s.ends_local, 19) collate "C" > (select $9))
+  and coalesce(s.city_id = (select $2::text)
+    or meters_apart(s.lat, s.lng, (select $3::float8), (select $4::float8)) <= ${CITY_RADIUS_METERS}, true)
+  and coalesce(s.venue_id = (select $6::uuid), true)) is true`;
 
 const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 
@@ -67,13 +69,14 @@ const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 function build({ atVenue, mine, connections, past }: Kind) {
   const order = past ? 'starts_at desc, id desc' : 'starts_at, id';
   const firstRows = `order by ${order} limit (select ${SHOWS_PER_PAGE + 1})`;
-  // One bound at each end: given two, the index may start from the looser.
-  const inRange = (longest: string) =>
+  // Where the walk along an index begins. One bound, because given two it may start from the looser.
+  const fromCursor = (longest: string) =>
     past
-      ? /* sql */ `s.starts_at > (select $7::timestamptz) - ${longest}
-        and (s.starts_at, s.id) < ((select least($12::timestamptz, $8::timestamptz + '1 ms')), $13::uuid)`
-      : /* sql */ `s.starts_at <= (select $8::timestamptz)
-        and (s.starts_at, s.id) > ((select greatest($12::timestamptz, $7::timestamptz - ${longest})), $13::uuid)`;
+      ? /* sql */ `(s.starts_at, s.id) < ((select least($12::timestamptz, $8::timestamptz + '1 ms')), $13::uuid)`
+      : /* sql */ `(s.starts_at, s.id) > ((select greatest($12::timestamptz, $7::timestamptz - ${longest})), $13::uuid)`;
+  const toLastDate = past
+    ? `s.starts_at > (select $7::timestamptz) - kind.longest`
+    : `s.starts_at <= (select $8::timestamptz)`;
   const columns = 's.id, s.starts_at, s.going_count, s.fixed_json';
   // A whole city is too much to sort, so each of its cells gives one page in index order, and those are merged.
   const wholeCity = /* sql */ `
@@ -81,11 +84,12 @@ function build({ atVenue, mine, connections, past }: Kind) {
       lateral (
         select ${columns} from shows s
         where s.cell = cells.cell and (s.over_at - s.starts_at > interval '12 hours') = kind.is_long
-          and ${inRange('kind.longest')} and ${WANTED}
+          and ${fromCursor('kind.longest')} and ${toLastDate} and ${WANTED}
         ${firstRows}) found
     ${firstRows}`;
+  // With no last date among its bounds, the planner expects enough rows to read a festival in index order.
   const narrowed = /* sql */ `
-    select ${columns} from shows s where ${inRange(LONGEST_SHOW)} and ${WANTED}
+    select ${columns} from shows s where ${fromCursor(LONGEST_SHOW)} and ${WANTED}
       ${atVenue ? AT_VENUE : ''} ${mine ? MINE : ''} ${connections ? CONNECTIONS : ''}
     ${firstRows}`;
   return prepared<{ items: string; last_start: Date | null; last_id: string | null }, Values>(

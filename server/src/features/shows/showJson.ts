@@ -11,21 +11,21 @@ export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name
  * The viewer's connections who are going or went. `is true` has them hashed once for a whole list of shows,
  * and `offset 0` keeps each check against a crowd a single index probe.
  */
-export const connectionsGoing = (limit: number | 'all') => /* sql */ `array_to_json(array(
-  select (select person_json(u) from users u where u.id = going.id)
-  from unnest(case when s.going_count <= ${CROWD}
+export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
+  select case when cardinality(ids) = 0 then '[]' else array_to_json(array(
+    select person_json(u) from users u where u.id = any(ids) order by u.name_key, u.id)) end
+  from (select case when s.going_count <= ${CROWD}
     then array(
       select a.user_id from attendance a
-      where a.show_id = s.id and a.status <> 'interested'
-        and (a.user_id in (select peer_id from edges where member_id = (select $1::uuid))) is true
+      where a.show_id = s.id
+        and (a.user_id in (select peer_id from edges where member_id = (select $1::uuid)) and a.status <> 'interested') is true
       order by a.user_id limit ${limit})
     else array(
       select e.peer_id from edges e
       where e.member_id = (select $1) and exists (
         select from attendance a where a.user_id = e.peer_id and a.show_id = s.id and a.status <> 'interested' offset 0)
       order by e.peer_id limit ${limit})
-  end) going (id)
-  order by (select name_key from users where id = going.id), going.id))`;
+  end offset 0) going (ids))`;
 
 /** JSON as text, which a list joins without parsing. The viewer's plans are hashed once too. */
 export const showText = /* sql */ `concat('{', s.fixed_json, ',"goingCount":', s.going_count, ',"myStatus":',

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { listTables } from '../src/db/catalogue';
 import { expect, test } from 'vitest';
+import { listTables } from '../src/db/catalogue';
 import { CITIES, connect, ok } from './support/client';
 import { itemsOf } from './support/connecting';
 import { leaveDetails, setScene } from './support/privacy/scene';

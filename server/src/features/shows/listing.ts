@@ -54,14 +54,15 @@ const CONNECTIONS = /* sql */ `and s.id in (
 const CELLS = /* sql */ `
   select unnest((select $5::integer[])) union select cell from city_cells where city_id = (select $2::text)`;
 
-// One test, because the planner would multiply its guesses at each part and expect no rows at all.
+// One `case`, because the planner would multiply its guesses at each part and expect no rows at all.
 // With no city or no venue given, that part is null, and passes.
-const WANTED = /* sql */ `(strpos(s.search_key, (select $11::text)) > 0 and s.over_at > (select $7::timestamptz)
+const WANTED = /* sql */ `case when strpos(s.search_key, (select $11::text)) > 0 and s.over_at > (select $7::timestamptz)
   and s.starts_at <= (select $8::timestamptz) and s.starts_local collate "C" < (select $10::text)
   and (s.starts_local collate "C" >= (select $9::text) or left(s.ends_local, 19) collate "C" > (select $9))
   and coalesce(s.city_id = (select $2::text)
     or meters_apart(s.lat, s.lng, (select $3::float8), (select $4::float8)) <= ${CITY_RADIUS_METERS}, true)
-  and coalesce(s.venue_id = (select $6::uuid), true)) is true`;
+  and coalesce(s.venue_id = (select $6::uuid), true)
+  then true end`;
 
 const LONGEST_SHOW = `interval '${MAX_SHOW_DAYS * 24} hours'`;
 

@@ -24,21 +24,26 @@ interface PageRow {
 
 const LOOK_AHEAD = POSTS_PER_PAGE + 1;
 
+/** Up to this many connections, reading a page from each is quicker than first finding the latest authors. */
+const FEW_PEERS = 2 * LOOK_AHEAD;
+
 const keysBy = (author: string) => /* sql */ `
-  select created_at, id from posts
+  select author_id, created_at, id from posts
   where author_id = ${author} and (created_at, id) < ($2::timestamptz, $3::uuid)`;
 
 const newest = (count: number) => `order by created_at desc, id desc limit ${count}`;
 
-/** Turns `keys`, the sort keys of a page and one more, into a PageRow. */
-const PAGE_OF_KEYS = /* sql */ `
-  select
-    array_to_json(array(
-      select (select ${POST_JSON} from posts p join users u on u.id = p.author_id where p.id = page.id)
-      from (select id from keys ${newest(POSTS_PER_PAGE)}) page))::text as items,
-    (select json_build_array(utc_text(created_at), id)
-      from (select * from keys ${newest(1)} offset ${POSTS_PER_PAGE - 1}) last
-      where (select count(*) from keys) = ${LOOK_AHEAD}) as next`;
+// `between` keeps the lookup in the index whose pages have just been read, and out of the primary key's.
+const POST_AT_KEY = /* sql */ `(
+  select ${POST_JSON} from posts p join users u on u.id = p.author_id
+  where p.author_id = key.author_id and p.created_at = key.created_at and p.id between key.id and key.id)`;
+
+/** Turns the sort keys of a page and one more, in order, into a PageRow. */
+const pageOf = (keys: string) => /* sql */ `
+  select concat('[', array_to_string((array_agg(${POST_AT_KEY}))[:${POSTS_PER_PAGE}], ','), ']') as items,
+    case when count(*) = ${LOOK_AHEAD} then json_build_array(
+      utc_text((array_agg(created_at))[${POSTS_PER_PAGE}]), (array_agg(id))[${POSTS_PER_PAGE}]) end as next
+  from (${keys} ${newest(LOOK_AHEAD)}) key`;
 
 /**
  * Only the 31 connections who posted last can be on the page, and nothing older than the newest post of
@@ -47,24 +52,22 @@ const PAGE_OF_KEYS = /* sql */ `
 export const pulsePage = prepared<PageRow, [memberId: string, ...before: Key]>(
   'pulse-page',
   /* sql */ `
-  with authors as materialized (
-    select e.peer_id, latest.created_at
-    from edges e cross join lateral (${keysBy('e.peer_id')} ${newest(1)}) latest
-    where e.member_id = $1
-    ${newest(LOOK_AHEAD)}
-  ), keys as materialized (
+  with peers as materialized (select peer_id from edges where member_id = $1), authors as materialized (
+    select peer_id, '-infinity' as created_at from peers where (select count(*) <= ${FEW_PEERS} from peers)
+    union all (
+      select peer_id, latest.created_at from peers cross join lateral (${keysBy('peer_id')} ${newest(1)}) latest
+      where (select count(*) > ${FEW_PEERS} from peers) ${newest(LOOK_AHEAD)})
+  ) ${pageOf(/* sql */ `
     select recent.* from authors cross join lateral (
-      ${keysBy('authors.peer_id')}
+      ${keysBy('peer_id')}
         and created_at >= (
           select case when count(*) = ${LOOK_AHEAD} then min(created_at) else '-infinity' end from authors)
-      ${newest(LOOK_AHEAD)}) recent
-    ${newest(LOOK_AHEAD)}
-  ) ${PAGE_OF_KEYS}`,
+      ${newest(LOOK_AHEAD)}) recent`)}`,
 );
 
 export const ownPostsPage = prepared<PageRow, [authorId: string, ...before: Key]>(
   'own-posts-page',
-  /* sql */ `with keys as materialized (${keysBy('$1')} ${newest(LOOK_AHEAD)}) ${PAGE_OF_KEYS}`,
+  pageOf(keysBy('$1')),
 );
 
 export const pageJson = ([row]: PageRow[]) =>

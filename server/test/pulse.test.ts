@@ -55,13 +55,18 @@ test.each([
   expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
 });
 
-test('pages hold every post once, newest first, whatever the authors and however many times are equal', async () => {
+// A page is found one way for a member with few connections, and another for one with many.
+test.each([40, 70])('with %i connections, pages hold every post once and in order', async (length) => {
   const reader = await server.signUp('Reader');
-  const authors = await Promise.all(Array.from({ length: 40 }, () => server.signUp('Author')));
+  const authors = await Promise.all(Array.from({ length }, () => server.signUp('Author')));
   for (const author of authors) await connect(author, reader);
 
   const scenes = fc
-    .tuple(fc.constantFrom(1, 30, 31, 40), fc.constantFrom(1, 4, 500), fc.constantFrom(1, 30, 31, 60, 200))
+    .tuple(
+      fc.constantFrom(1, 30, 31, length),
+      fc.constantFrom(1, 4, 500),
+      fc.constantFrom(1, 30, 31, 60, 200),
+    )
     .chain(([writers, moments, count]) =>
       fc.array(fc.tuple(fc.nat(writers - 1), fc.nat(moments - 1)), { minLength: count, maxLength: count }),
     );

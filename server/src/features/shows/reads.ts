@@ -20,10 +20,13 @@ export async function readShow(pool: pg.Pool, viewerId: string, showId: string):
   return row.show;
 }
 
-const selectDetail = prepared<{ show: ShowDetail }, [viewerId: string, showId: string]>(
+const selectDetail = prepared<
+  { show: Show; more: Omit<ShowDetail, keyof Show> },
+  [viewerId: string, showId: string]
+>(
   'show-detail',
   /* sql */ `
-  select ${showJson} || jsonb_build_object('address', v.address, 'connectionsGoing', ${connectionsGoing('all')},
+  select ${showJson} as show, json_build_object('address', v.address, 'connectionsGoing', ${connectionsGoing('all')},
     'canEdit', s.created_by is not distinct from $1,
     'overlaps', (
       select coalesce(json_agg(json_build_object('id', other.id, 'artist', other.artist, 'venueName', place.name,
@@ -33,14 +36,14 @@ const selectDetail = prepared<{ show: ShowDetail }, [viewerId: string, showId: s
       join venues place on place.id = other.venue_id
       where mine.user_id = $1 and mine.status = 'going' and other.id <> s.id
         and not other.cancelled and not s.cancelled
-        and other.starts_at < s.over_at and s.starts_at < other.over_at)) as show
+        and other.starts_at < s.over_at and s.starts_at < other.over_at)) as more
   from shows s join venues v on v.id = s.venue_id where s.id = $2`,
 );
 
 export async function readDetail(pool: pg.Pool, viewerId: string, showId: string): Promise<ShowDetail> {
   const [row] = await selectDetail(pool, viewerId, showId);
   if (!row) throw notFound('show');
-  return row.show;
+  return { ...row.show, ...row.more };
 }
 
 // `offset 0` has people looked up only as the page needs them. Joined, a crowd can be checked whole.

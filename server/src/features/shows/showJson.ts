@@ -33,4 +33,4 @@ export const showText = /* sql */ `concat('{', s.fixed_json, ',"goingCount":', s
     then (select to_json(status) from attendance where user_id = $1 and show_id = s.id) else 'null' end,
   ',"faces":', case when s.going_count = 0 then '[]' else ${connectionsGoing(FACES)} end, '}')`;
 
-export const showJson = /* sql */ `${showText}::jsonb`;
+export const showJson = /* sql */ `${showText}::json`;

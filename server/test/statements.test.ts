@@ -75,3 +75,26 @@ test('a query is planned once, and outlives a migration that changes its columns
     expect(await read(db)).toEqual([{ n: 1, m: null }]);
   });
 });
+
+test.each(['disk_full', 'query_canceled', 'lock_not_available'])(
+  'after %s the next statement works, and no connection is replaced',
+  async (condition) => {
+    const { pool } = server.services;
+    await run(`create table ${condition} (n integer)`);
+    await failOnce(condition, condition);
+    const insert = prepared(condition, `insert into ${condition} values ($1)`);
+    const discarded = [];
+    pool.on('release', (error) => error && discarded.push(error));
+    const results = await Promise.allSettled([insert(pool, 1), insert(pool, 2)]);
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    expect(discarded).toEqual([]);
+  },
+);
+
+test('a fixed statement outlives a migration that changes its columns', async () => {
+  await run('create table growing (n integer); insert into growing values (1)');
+  const read = prepared('growing', 'select * from growing where n = $1');
+  await read(server.services.pool, 1);
+  await run('alter table growing add column m integer');
+  expect(await read(server.services.pool, 1)).toEqual([{ n: 1, m: null }]);
+});

@@ -1,10 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDanglingReference, isPassingFailure } from '../db/failures';
+import { isDanglingReference, isPassingFailure, isPoolClosed } from '../db/failures';
 import { sendNotice } from '../pages/render';
 import { Refusal, unavailable } from './errors';
 
 function describe(error: FastifyError): Refusal {
-  if (error instanceof Refusal) return error;
   if (error.validation) {
     const fields: Record<string, string> = {};
     for (const { instancePath, message = 'Check this field.' } of error.validation) {
@@ -23,10 +22,17 @@ function describe(error: FastifyError): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
+// A shutdown overtakes a request whose caller has hung up, or one that reads through other routes.
+const isOvertaken = (error: FastifyError) =>
+  isPoolClosed(error) || error.code === 'FST_ERR_REOPENED_CLOSE_SERVER';
+
 /** The one place where a failure becomes a reply. It keeps the detail of a 5xx for the log. */
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const refusal = describe(error);
-  if (refusal.status >= 500 && refusal !== error)
+  const failure = isOvertaken(error)
+    ? unavailable('stopping', 'The server is restarting. Try again in a moment.')
+    : error;
+  const refusal = failure instanceof Refusal ? failure : describe(failure);
+  if (refusal.status >= 500 && refusal !== failure)
     request.log.error({ err: error, route: request.routeOptions?.url }, 'request failed');
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   reply.code(refusal.status);

@@ -58,7 +58,8 @@ const TASKS = {
   },
   async bench() {
     await Promise.all([install('bench'), buildServer()]);
-    if (args.some((word) => word.endsWith('app'))) await Promise.all([buildWeb(), installChrome()]);
+    if (!/postgres|embedded|--quick/.test(args.join(' ')) || args.includes('app'))
+      await Promise.all([buildWeb(), installChrome()]);
     await run(`tsx bench/main.ts ${args.join(' ')}`);
   },
   async screenshots() {

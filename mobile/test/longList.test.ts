@@ -46,4 +46,4 @@ test('a long list catches up on removals, blocks, deletions, edits and moves tha
 
   store.dispatch(api.util.resetApiState());
   await stop();
-}, 120_000);
+});

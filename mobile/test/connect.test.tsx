@@ -4,7 +4,7 @@ import * as Brightness from 'expo-brightness';
 import * as Camera from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { connect, ok } from '../../server/test/support/client';
 import { itemsOf } from '../../server/test/support/connecting';
@@ -109,4 +109,34 @@ test('a link that arrives while a note is being typed waits its turn', async () 
     person: { id: ben.id },
     note: 'Green jacket',
   });
+});
+
+test('a link that arrives over another sheet opens at once, and that sheet returns as it was', async () => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const { url } = await ok(ben.get('/connect/code'));
+  await connect(ana, await server.signUp('Cem'));
+  await launch(ana);
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  await tap('People');
+  await tap(/^Cem/);
+  await tap(/^Add a Note/);
+  await type('Your note', 'half typed');
+  act(() => void store.dispatch(linkOpened(url)));
+  await screen.findByText(`@${ben.handle}`);
+  expect(screen.getByLabelText('Your note')).toBeOnTheScreen();
+
+  // Android stacks native modals. iOS would refuse the second, so its sheets stack in the window.
+  const modals = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+  const layers = screen.UNSAFE_queryAllByType('RNSFullWindowOverlay');
+  expect([modals.length, layers.length]).toEqual(Platform.OS === 'ios' ? [0, 2] : [2, 0]);
+
+  await tap('Save');
+  await screen.findByText("You're connected.");
+  // Nothing is left over the new connection to take its touches.
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByProps({ accessibilityViewIsModal: true }).length).toBe(0),
+  );
+  expect(screen.UNSAFE_queryAllByType('RNSFullWindowOverlay')).toHaveLength(0);
+  await tap('Back');
+  expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('half typed');
 });

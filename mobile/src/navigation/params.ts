@@ -39,7 +39,7 @@ export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<
 
 /** A tab reaches the stack's screens through the same calls. */
 export interface TabProps {
-  navigation: Pick<RouteProps<'Tabs'>['navigation'], 'navigate'>;
+  navigation: Pick<RouteProps<'Tabs'>['navigation'], 'navigate' | 'dispatch'>;
 }
 
 /** What a feature adds to the navigator. Its routes turn navigation into the callbacks that screens take. */

@@ -1,17 +1,19 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
-import { SheetLayer } from './layers';
+import { SheetLayer, useCovered } from './layers';
+import { WindowLayer } from './WindowLayer';
 
+const IN_WINDOW = Platform.OS === 'ios';
 const STILL = { from: { opacity: 1 }, to: { opacity: 1 } };
 
 export interface OverlayProps {
   visible: boolean;
   title: string;
   onClose(): void;
-  /** After it has left the screen. On iOS, open another sheet or a system picker only from here. */
+  /** After it has left the screen. On iOS a system picker would open beneath it, so open one only from here. */
   onHidden?(): void;
   children: ReactNode;
 }
@@ -23,12 +25,22 @@ export function Overlay({ visible, title, onClose, onHidden, children }: Overlay
   const { width, height } = useWindowDimensions();
   // react-native-modal takes 0 for "unset", and knows nothing of reduced motion.
   const timing = reducedMotion ? 1 : 250;
-  return (
+  // A link can open another screen over this one, and the sheet then waits for its own to return.
+  const covered = useCovered();
+  const shown = visible && !covered;
+  const [onScreen, setOnScreen] = useState(shown);
+  if (shown && !onScreen) setOnScreen(true);
+
+  const modal = (
     <Modal
-      isVisible={visible}
+      isVisible={shown}
+      coverScreen={!IN_WINDOW}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={() => {
+        setOnScreen(false);
+        if (!visible) onHidden?.();
+      }}
       backdropOpacity={0.5}
       // A backdrop of our own keeps it out of the focus order; the Close button does its job there.
       customBackdrop={
@@ -55,6 +67,7 @@ export function Overlay({ visible, title, onClose, onHidden, children }: Overlay
       </View>
     </Modal>
   );
+  return IN_WINDOW ? onScreen && <WindowLayer>{modal}</WindowLayer> : modal;
 }
 
 const styles = StyleSheet.create({

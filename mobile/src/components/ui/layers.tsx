@@ -7,6 +7,9 @@ import { type Layer, noteTitle, showScreen, showSheet } from '../../services/foc
 const LayerContext = createContext<Layer | undefined>(undefined);
 const Covered = createContext(false);
 
+/** Whether another screen is in front of this one. */
+export const useCovered = () => use(Covered);
+
 export function ScreenLayer({ covered, children }: { covered: boolean; children: ReactNode }) {
   const [layer] = useState<Layer>({});
   useEffect(() => (covered ? undefined : showScreen(layer)), [covered, layer]);
@@ -33,7 +36,7 @@ export function useFirstFocus() {
 
 /** Speaks the message on a phone when it changes, and with `atOnce` as it appears. A covered screen stays silent. */
 export function useAnnouncement(message: string | undefined, atOnce = false) {
-  const covered = use(Covered);
+  const covered = useCovered();
   const last = useRef(atOnce ? undefined : message);
   const speak = useEffectEvent(() => {
     if (message && message !== last.current && !covered) announce(message);

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { StackActions, useIsFocused } from '@react-navigation/native';
 import { OpenedLink } from '../../components/connect/OpenedLink';
 import { ConnectScreen } from '../../screens/ConnectScreen';
 import { ScanScreen } from '../../screens/ScanScreen';
@@ -27,7 +27,10 @@ function Companion({ navigation }: TabProps) {
   noticesApi.useNoticesQuery();
   return (
     <OpenedLink
-      onOpenConnection={(id, justMet) => navigation.navigate('Connection', { id, justMet })}
+      // Navigating would replace a connection that is open, along with a note being typed there.
+      onOpenConnection={(id, justMet) =>
+        navigation.dispatch(StackActions.push('Connection', { id, justMet }))
+      }
       onOpenMeetup={(slug) => navigation.navigate('Meetup', { slug })}
       onOpenQueue={() => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true })}
     />

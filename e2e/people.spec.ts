@@ -116,6 +116,14 @@ test('the Journal lists nights and people, maps venues, and adds and deletes ent
     page.locator('.pin .dot', { hasText: venue }).evaluate((dot) => dot.clientWidth);
   expect(await pinWidth('Astra')).toBeGreaterThan(await pinWidth('Lido'));
   await checkScreen(page, 'journal-map');
+  // From far enough away the venues share a spot, and only the busier one is named.
+  const names = page.locator('.pin .name').filter({ visible: true });
+  await expect(names).toHaveCount(2);
+  const zoomOut = async () => {
+    await button(page, 'Zoom out').click();
+    return names.allTextContents();
+  };
+  await expect.poll(zoomOut).toEqual(['Astra']);
   await button(page, 'Astra, 1 show · 2 people met').click();
   await expect(button(page, /^Caribou, Lido/)).toBeHidden();
   await button(page, 'Bea Lindqvist').click();

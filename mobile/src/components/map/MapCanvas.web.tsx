@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { accountApi } from '../../store/features/account';
 import { useTheme } from '../../theme';
 import { onTheGlobe } from '../../utils/bearings';
-import { drawGround, drawTiles, mapStyles, pinMarker } from './leafletLayers';
+import { drawGround, drawMarkers, drawTiles, mapStyles, pinMarker } from './leafletLayers';
 import type { MapCanvasProps } from './types';
 
 const STREET_ZOOM = 16;
@@ -85,11 +85,11 @@ export default function MapCanvas({ focus, pins, landmarks, still, onMove, onPre
 
   useEffect(() => {
     if (!map) return;
-    const markers = L.layerGroup([
+    const largestFirst = [...pins].sort((a, b) => (b.size ?? 0) - (a.size ?? 0));
+    return drawMarkers(map, [
       ...landmarks.map((venue) => pinMarker({ ...venue, size: 10 }, 'landmark')),
-      ...pins.map((pin) => pinMarker(pin, 'pin', pressable ? () => pinPressed(pin.id) : undefined)),
-    ]).addTo(map);
-    return () => void markers.remove();
+      ...largestFirst.map((pin) => pinMarker(pin, 'pin', pressable ? () => pinPressed(pin.id) : undefined)),
+    ]);
   }, [map, pins, landmarks, pressable]);
 
   return (

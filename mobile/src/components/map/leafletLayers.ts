@@ -33,6 +33,39 @@ export function pinMarker(
   return onPress ? marker.on('click', onPress) : marker;
 }
 
+const touching = (a: DOMRect, b: DOMRect) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+/** Hides each name that would cover a pin or an earlier name, until a closer zoom gives it room. */
+function thinNames(map: L.Map) {
+  const all = (selector: string) => [...map.getContainer().querySelectorAll<HTMLElement>(selector)];
+  const taken = all('.pin .dot').map((dot) => dot.getBoundingClientRect());
+  const names = [...all('.pin .name'), ...all('.landmark .name')].map((name) => ({
+    name,
+    box: name.getBoundingClientRect(),
+  }));
+  for (const { name, box } of names) {
+    const crowded = taken.some((other) => touching(box, other));
+    name.style.visibility = crowded ? 'hidden' : '';
+    if (!crowded) taken.push(box);
+  }
+}
+
+/** Draws the markers, whose names claim room in the order given. Returns their eraser. */
+export function drawMarkers(map: L.Map, markers: L.Marker[]): () => void {
+  const group = L.layerGroup(markers).addTo(map);
+  const thin = () => thinNames(map);
+  // Names change size with the text setting, and have none while their screen is covered.
+  const resizes = new ResizeObserver(thin);
+  for (const name of map.getContainer().querySelectorAll('.name')) resizes.observe(name);
+  map.on('moveend', thin);
+  return () => {
+    resizes.disconnect();
+    map.off('moveend', thin);
+    group.remove();
+  };
+}
+
 async function countries(colours: Palette) {
   const world = (await import('world-atlas/countries-110m.json')).default as unknown as Topology<{
     countries: GeometryCollection;

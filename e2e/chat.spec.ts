@@ -48,6 +48,11 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   await say('By the bar');
   await expect(button(page, 'Retry message')).toBeVisible();
   await checkScreen(page, 'chat');
+  const composerHeight = () => field(page, 'Message').evaluate((input) => input.clientHeight);
+  expect(await composerHeight()).toBeLessThan(52);
+  await field(page, 'Message').fill('One\nTwo\nThree');
+  expect(await composerHeight()).toBeGreaterThan(70);
+  await field(page, 'Message').clear();
   // Going offline does not cut a stream that is already open.
   server.app.server.closeAllConnections();
   await expect(() => benSays('Missed this one')).toPass();

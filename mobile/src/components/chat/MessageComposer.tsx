@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MessageInput } from '@music-social/core';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { radius, useTheme } from '../../theme';
 import { Column, FormField, Icon, Inline, Press } from '../ui';
 
@@ -43,6 +43,7 @@ export function MessageComposer({ draftKey, onSend }: { draftKey: string; onSend
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 49, maxHeight: 140 },
+  // A browser's text area is two lines tall unless it is told to fit its words, as a phone's does.
+  input: { minHeight: 49, maxHeight: 140, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
   send: { alignItems: 'center', borderRadius: radius.pill },
 });

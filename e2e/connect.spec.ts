@@ -168,7 +168,15 @@ test('late scans keep their notes, and connect two people who scanned each other
 
   server.clock.advance(30 * MINUTE);
   await ana.post('/connections', { token: cals.token });
-  await page.context().setOffline(false);
+  // The toast about it stays in the header, clear of the code.
+  const [toast] = await Promise.all([
+    page
+      .getByRole('status')
+      .getByText("Ben's code has expired")
+      .evaluate((words) => words.getBoundingClientRect().bottom),
+    page.context().setOffline(false),
+  ]);
+  expect(toast).toBeLessThan(72);
   await expect(text(page, 'Has the setlist')).toBeVisible();
   await expect(button(page, 'Connect with Ben')).toBeHidden();
   await button(page, 'Dismiss Cal').click();

@@ -16,3 +16,17 @@ export function onToast(listener: (toast: Toast) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
+
+const placeListeners = new Set<(high: boolean) => void>();
+
+/** Until it is undone, toasts show one at a time over the header, and leave the body in full view. */
+export function keepToastsHigh(): () => void {
+  const place = (high: boolean) => placeListeners.forEach((listener) => listener(high));
+  place(true);
+  return () => place(false);
+}
+
+export function onToastsMoved(listener: (high: boolean) => void): () => void {
+  placeListeners.add(listener);
+  return () => void placeListeners.delete(listener);
+}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { brighten } from '../../services/adapters/brightness';
 import { keepAwake } from '../../services/adapters/keepAwake';
+import { keepToastsHigh } from '../../services/toasts';
 import { useMe } from '../../store/hooks';
 import { radius, space } from '../../theme';
 import { Card, Column, Text } from '../ui';
@@ -28,6 +29,8 @@ export function MyCode({ link, showing, room }: MyCodeProps) {
   const size = Math.min(widest, Math.max(SMALLEST, Math.floor(room)));
   useEffect(() => (showing ? brighten() : undefined), [showing]);
   useEffect(() => (showing ? keepAwake() : undefined), [showing]);
+  // A toast in its usual place would cover the code's corners while someone scans it.
+  useEffect(() => (showing ? keepToastsHigh() : undefined), [showing]);
   const code = (
     <View accessible role="img" aria-label="Your QR code" style={styles.code}>
       <QRCode value={link} size={size} quietZone={size * QUIET_ZONE} />

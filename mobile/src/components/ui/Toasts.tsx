@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../../services/adapters/screenReader';
-import { onToast, type Toast } from '../../services/toasts';
+import { onToast, onToastsMoved, type Toast } from '../../services/toasts';
 import { radius, space, useTheme } from '../../theme';
 import { Entrance } from './Entrance';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ function Passing({ toast: { message, tone }, onRead }: { toast: Toast; onRead():
 export function Toasts() {
   const { top } = useSafeAreaInsets();
   const [shown, setShown] = useState<Toast[]>([]);
+  const [high, setHigh] = useState(false);
+  useEffect(() => onToastsMoved(setHigh), []);
 
   useEffect(
     () =>
@@ -41,8 +43,8 @@ export function Toasts() {
   );
 
   return (
-    <View role="status" style={[styles.host, { top: top + UNDER_THE_HEADER }]}>
-      {shown.map((toast) => (
+    <View role="status" style={[styles.host, { top: top + (high ? space.xs : UNDER_THE_HEADER) }]}>
+      {(high ? shown.slice(0, 1) : shown).map((toast) => (
         <Passing
           key={toast.id}
           toast={toast}

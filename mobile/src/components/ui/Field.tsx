@@ -174,5 +174,5 @@ const styles = StyleSheet.create({
   },
   trailing: { marginLeft: -10, marginRight: -12 },
   multiline: { minHeight: 88, paddingVertical: 14, textAlignVertical: 'top' },
-  choice: { flex: 1, paddingVertical: 10 },
+  choice: { flex: 1, minWidth: 0, paddingVertical: 10 },
 });

@@ -142,6 +142,7 @@ test('acceptance 4: two fans who are going are listed as connections only once t
   await field(adas, 'Artist').fill('Someone Else');
   await button(adas, 'Save Changes').click();
   await expect(field(adas, 'Artist')).toHaveAttribute('aria-invalid', 'true');
+  await checkScreen(adas, 'edit-show');
   await field(adas, 'Artist').fill('Big Thief');
   await field(adas, 'Start time').fill('21:30');
   await button(adas, 'Save Changes').click();

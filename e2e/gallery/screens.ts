@@ -68,6 +68,9 @@ const loseSignal: Step = async ({ page }) => {
   await page.context().setOffline(true);
 };
 
+const openMeetupLink: Step = ({ page, server }) =>
+  page.goto(`${server.url}/app/?link=${encodeURIComponent(`${server.url}/m/${'x'.repeat(22)}`)}`);
+
 const SHOW = [tab('Shows'), findShow];
 const CONNECTION = [tab('People'), open('friend')];
 const MEETUP = [tab('Shows'), open('meetup')];
@@ -108,6 +111,7 @@ export const SCREENS: GalleryScreen[] = [
     steps: [...SHOW, scrollDown],
   },
   { name: 'add-show', calls: ['GET /places'], steps: ['Add show', type('Venue', 'a')] },
+  { name: 'edit-show', as: 'member', only: ['names', 'empty'], steps: [...SHOW, 'Edit Show'] },
   { name: 'plan-meetup', as: 'member', calls: ['GET /shows/:id'], steps: [...SHOW, 'Plan Meetup'] },
   { name: 'plan-meetup-with', as: 'member', steps: [...CONNECTION, 'Plan Meetup'] },
   {
@@ -118,6 +122,12 @@ export const SCREENS: GalleryScreen[] = [
   },
   { name: 'meetup', as: 'member', calls: ['GET /meetups/:id'], steps: MEETUP },
   { name: 'meetup-lower', as: 'member', only: ONLINE, steps: [...MEETUP, scrollDown] },
+  {
+    name: 'meetup-link',
+    only: ['full', 'loading', 'failed', 'offline'],
+    calls: ['GET /meetups/by-link/:slug'],
+    steps: [openMeetupLink],
+  },
   { name: 'pulse', calls: ['GET /pulse'], steps: [tab('Pulse')] },
   { name: 'my-posts', calls: ['GET /me/posts'], steps: [tab('Pulse'), 'Your Posts'] },
   { name: 'people', calls: ['GET /connections'], steps: [tab('People')] },

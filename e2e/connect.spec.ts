@@ -1,19 +1,11 @@
 import { MINUTE, profileLink } from '@music-social/core';
-import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm/full';
+import { writeBarcode } from 'zxing-wasm/full';
 import { connect, ok } from '../server/test/support/client';
 import { itemsOf, showIn } from '../server/test/support/connecting';
 import { checkScreen } from './support/checkScreen';
-import { aimCamera, codeOn, pasteLink, photographCode, scan } from './support/scan';
+import { aimCamera, codeOn, decode, pasteLink, photographCode, scan } from './support/scan';
 import { button, expect, field, openTab, test, text } from './support/test';
-
-const wasm = fs.readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/full/zxing_full.wasm'));
-prepareZXingModule({ overrides: { wasmBinary: Uint8Array.from(wasm).buffer } });
-
-const decode = async (picture: Buffer) =>
-  (await readBarcodes(picture, { formats: ['QRCode'], tryInvert: false }))[0];
 
 test('acceptance 5: a scan at a show connects both people, and the note stays private', async ({
   server,
@@ -54,7 +46,7 @@ test('acceptance 5: a scan at a show connects both people, and the note stays pr
   await expect(text(b, /^You share (Björk and Bicep|Bicep and Björk)$/)).toBeVisible();
   await expect(text(b, 'At Floating Points')).toBeVisible();
   await checkScreen(b, 'notice');
-  expect((await decode(await b.screenshot())).text).toContain(ben.handle);
+  await expect.poll(async () => (await decode(await b.screenshot()))?.text).toContain(ben.handle);
   await b.reload();
   await expect(button(b, '1 new connection')).toBeVisible();
   await checkScreen(b, 'notice-strip');

@@ -41,6 +41,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  // The default leaves a core idle, which on two cores is half of them.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   testTimeout: 120_000,
   // The cache and the sender leave timers behind, as a running app would.
   forceExit: true,

@@ -73,8 +73,8 @@ const TASKS = {
   async test() {
     await build();
     await installChrome();
-    for (const script of ['lint', 'types', 'test:api', 'test:app', 'test:browser'])
-      await run(`npm run ${script}`);
+    await Promise.all([run('npm run lint'), run('npm run types')]);
+    for (const script of ['test:api', 'test:app', 'test:browser']) await run(`npm run ${script}`);
   },
 };
 

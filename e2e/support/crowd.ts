@@ -26,7 +26,6 @@ export async function gatherCrowd(server: TestServer): Promise<Member> {
     now() - n * interval '1 hour' as past, date_trunc('hour', now()) + (n + 1) * interval '1 hour' as soon
     from generate_series(1, ${sql.lit(CROWD)}) n) crowd`;
   const statements = [
-    sql`set local session_replication_role = replica`,
     sql`insert into accounts select fan, 'fan' || n || '@example.com', past from ${crowd}`,
     sql`insert into photos select photo, fan, ${photo} from ${crowd} where photo is not null`,
     sql`insert into users select copy.* from users u, ${crowd}, jsonb_populate_record(u, jsonb_build_object(
@@ -39,8 +38,8 @@ export async function gatherCrowd(server: TestServer): Promise<Member> {
       where s.id = ${showId}`,
     sql`insert into connections (id, user_a, user_b, method, created_at)
       select pair, least(fan, ${hubId}), greatest(fan, ${hubId}), 'qr', past from ${crowd}`,
-    sql`insert into edges (member_id, peer_id, connection_id, last_met_at, last_show_id)
-      select member, peer, pair, past, ${met.id}::uuid
+    sql`insert into edges (member_id, peer_id, connection_id, shared_artist_count, last_met_at, last_show_id)
+      select member, peer, pair, 0, past, ${met.id}::uuid
       from ${crowd}, lateral (values (fan, ${hubId}), (${hubId}, fan)) sides (member, peer)`,
     sql`insert into posts (id, author_id, kind, body, created_at)
       select pair, fan, 'text', 'What an encore.', past from ${crowd} where n <= 100`,

@@ -1,14 +1,25 @@
 /** Scanning for real: one page's camera is a canvas, on which we draw a picture of another page's screen. */
 import type { Page } from '@playwright/test';
-import { button, openTab } from './test';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/full';
+import { button, expect, openTab } from './test';
+
+const wasm = fs.readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/full/zxing_full.wasm'));
+prepareZXingModule({ overrides: { wasmBinary: Uint8Array.from(wasm).buffer } });
+
+export const decode = async (picture: Buffer) =>
+  (await readBarcodes(picture, { formats: ['QRCode'], tryInvert: false }))[0];
 
 export const codeOn = (page: Page) => page.getByRole('img', { name: 'Your QR code' });
 
-/** Opens the Connect tab and photographs the whole screen. */
+/** Opens the Connect tab and photographs the whole screen, once no sheet or fade is passing over the code. */
 export async function photographCode(page: Page): Promise<Buffer> {
   await openTab(page, 'Connect');
   await codeOn(page).scrollIntoViewIfNeeded();
-  return page.screenshot();
+  let picture: Buffer = Buffer.alloc(0);
+  await expect.poll(async () => decode((picture = await page.screenshot()))).toBeDefined();
+  return picture;
 }
 
 /** From now on this page's camera sees the picture, or darkness without one. */

@@ -9,6 +9,7 @@ import { placeJson, showJson } from './showJson';
 const ENTRIES_PER_PAGE = 30;
 
 // People come through edges, so a removed or blocked person drops out while the entry stays.
+// `met` names them by connection, so it reads indexes alone, and `distinct` has it worked out only once.
 const WITH_JOURNAL = /* sql */ `
   with journal as (
     select id, starts_at, venue_id from shows
@@ -16,7 +17,7 @@ const WITH_JOURNAL = /* sql */ `
       select show_id from attendance where user_id = $1 and status = 'attended'
       union select show_id from journal_entries where user_id = $1)
   ), met as (
-    select distinct m.show_id, e.peer_id from edges e join meetings m using (connection_id) where e.member_id = $1
+    select distinct show_id, connection_id from edges e join meetings m using (connection_id) where e.member_id = $1
   )`;
 
 const selectEntries = prepared<
@@ -35,8 +36,10 @@ const selectEntries = prepared<
     where ($3::uuid is null or venue_id = $3) and ($4::timestamptz is null or (starts_at, id) < ($4, $5::uuid))
     order by starts_at desc, id desc limit ${ENTRIES_PER_PAGE + 1}
   ), company as materialized (
-    select met.show_id as id, json_agg(person_json(u) order by u.name_key, u.id) as people
-    from met join users u on u.id = met.peer_id where met.show_id in (select id from page) group by 1
+    select show_id as id, json_agg(person_json(u) order by u.name_key, u.id) as people
+    from (select * from met where (show_id in (select id from page)) is true) m, lateral (
+      select peer_id from edges where connection_id = m.connection_id and peer_id <> $1 offset 0) e
+    join users u on u.id = peer_id group by 1
   )
   select ${showJson} as show, coalesce(company.people, '[]') as people, s.starts_at
   from page join shows s using (id) left join company using (id)
@@ -62,7 +65,7 @@ export const listJournalVenues = prepared<JournalVenue, [viewerId: string, now: 
   'journal-venues',
   /* sql */ `${WITH_JOURNAL}
   select ${placeJson} as venue, count(distinct journal.id)::integer as "showCount",
-    count(distinct met.peer_id)::integer as "peopleCount"
+    count(distinct met.connection_id)::integer as "peopleCount"
   from journal join venues v on v.id = journal.venue_id left join met on met.show_id = journal.id
   group by v.id order by max(journal.starts_at) desc, v.id`,
 );

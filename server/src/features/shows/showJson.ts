@@ -1,8 +1,9 @@
 /** SQL that builds a Show from a show `s`, as the member in `$1` sees it. */
 
 const FACES = 5;
-// Above this it is cheaper to look through the viewer's connections than through the crowd.
-const CROWD = 300;
+// Reading a crowd in order beats probing it for each connection, until it is about 15 times as many people.
+const CROWD_IS_SMALL = /* sql */ `s.going_count <= 300
+  or s.going_count <= (select 15 * count(*) from edges where member_id = (select $1::uuid))`;
 
 export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name, 'address', v.address,
   'lat', v.lat, 'lng', v.lng, 'timeZone', v.time_zone)`;
@@ -14,7 +15,7 @@ export const placeJson = /* sql */ `json_build_object('id', v.id, 'name', v.name
 export const connectionsGoing = (limit: number | 'all') => /* sql */ `(
   select case when cardinality(ids) = 0 then '[]' else array_to_json(array(
     select person_json(u) from users u where u.id = any(ids) order by u.name_key, u.id)) end
-  from (select case when s.going_count <= ${CROWD}
+  from (select case when ${CROWD_IS_SMALL}
     then array(
       select a.user_id from attendance a
       where a.show_id = s.id

@@ -6,8 +6,9 @@ import type pg from 'pg';
 const GATHERING_MS = 5;
 
 /**
- * A lookup whose callers share one query: those who arrive together, or while the last query is under way.
+ * Work whose callers share one query: those who arrive together, or while the last query is under way.
  * Nothing is cached, and each query starts after its callers arrived, so no answer is stale.
+ * An answer may be a promise, when the work is done in parts.
  */
 export function batched<Key, Found>(lookUp: (pool: pg.Pool, keys: Key[]) => Promise<(Found | undefined)[]>) {
   const loaders = new WeakMap<pg.Pool, DataLoader<Key, Found | undefined>>();
@@ -15,11 +16,16 @@ export function batched<Key, Found>(lookUp: (pool: pg.Pool, keys: Key[]) => Prom
   function newLoader(pool: pg.Pool) {
     let underWay: Promise<unknown> | undefined;
     const loader = new DataLoader<Key, Found | undefined>(
-      (keys) => (underWay = lookUp(pool, [...keys]).finally(() => (underWay = undefined))),
+      (keys) => {
+        const answers = lookUp(pool, [...keys]);
+        const done = () => (underWay = undefined);
+        underWay = answers.then((each) => Promise.allSettled(each)).then(done, done);
+        return answers;
+      },
       {
         cache: false,
         batchScheduleFn(run) {
-          if (underWay) void Promise.race([underWay, sleep(GATHERING_MS)]).then(run, run);
+          if (underWay) void Promise.race([underWay, sleep(GATHERING_MS)]).then(run);
           else setImmediate(run);
         },
       },

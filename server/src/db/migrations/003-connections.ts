@@ -1,5 +1,8 @@
-import { connecting } from './003-connections/connecting';
+import { connecting, scanType } from './003-connections/connecting';
 import { edgeUpkeep } from './003-connections/edgeUpkeep';
+import { effects } from './003-connections/effects';
+import { history } from './003-connections/history';
+import { views } from './003-connections/views';
 
 const tables = /* sql */ `
 -- Begins with the time, so that new rows share the last page of each index in place of dirtying any page.
@@ -48,7 +51,7 @@ create table meetings (
   chooser_id uuid,
   status_before text
 );
-create index on meetings (connection_id);
+create index on meetings (connection_id) include (show_id);
 create index on meetings (show_id) where show_id is not null;
 create index on meetings (scanner_id) where connection_id is null;
 create index on meetings (owner_id) where connection_id is null;
@@ -127,4 +130,4 @@ begin
 end $$;
 `;
 
-export const connections = tables + edgeUpkeep + connecting;
+export const connections = tables + edgeUpkeep + views + effects + scanType + history + connecting;

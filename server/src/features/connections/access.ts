@@ -19,7 +19,7 @@ export async function lockMember(trx: Db, id: string): Promise<void> {
   await trx.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 
-/** Makes writes about one pair take turns, as connect_pair does. False if either is not a member. */
+/** Makes writes about one pair take turns, as connect_pairs does. False if either is not a member. */
 export async function lockPair(trx: Db, one: string, other: string): Promise<boolean> {
   const pair = await trx
     .selectFrom('users')

@@ -1,8 +1,8 @@
 import type { Connection, TokenClaims } from '@music-social/core';
 import { randomUUID } from 'node:crypto';
-import { prepared } from '../../db/prepared';
 import { idInUse } from '../../http/errors';
 import type { Services } from '../../services';
+import { recordScan } from './recordScans';
 
 interface NewMeeting {
   /** Given again, it returns the first result and changes nothing. */
@@ -26,16 +26,6 @@ export interface Connected {
   connection: Connection;
 }
 
-/** The second of the two statements behind POST /connections. */
-export const recordMeeting = prepared<
-  {
-    outcome: 'created' | 'existing' | 'refused' | 'id_in_use';
-    scanner_view: Connection | null;
-    owner_view: Connection | null;
-  },
-  (string | number | Date | null | undefined)[]
->('record-meeting', 'select * from connect_pair($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)');
-
 /**
  * Connects two members, or adds a meeting to their connection, and tells both. Resolves to undefined when
  * a block or removal stands between them. It is its own transaction, so call it outside one.
@@ -45,22 +35,20 @@ export async function connectPair(
   meeting: NewMeeting,
 ): Promise<Connected | undefined> {
   const { scannerId, ownerId, claims } = meeting;
-  const now = clock.now();
-  const [result] = await recordMeeting(
-    pool,
-    meeting.id ?? randomUUID(),
-    scannerId,
-    ownerId,
-    meeting.method,
-    meeting.showId,
-    meeting.chooserId,
-    meeting.scannerNote,
-    meeting.ownerNote,
-    meeting.metAt ?? now,
-    claims?.issuedAt,
-    claims?.edition,
-    now,
-  );
+  const result = await recordScan(pool, {
+    id: meeting.id ?? randomUUID(),
+    scanner: scannerId,
+    owner: ownerId,
+    method: meeting.method,
+    show: meeting.showId,
+    chooser: meeting.chooserId,
+    scanner_note: meeting.scannerNote,
+    owner_note: meeting.ownerNote,
+    met_at: meeting.metAt,
+    issued_at: claims?.issuedAt,
+    edition: claims?.edition,
+    now: clock.now(),
+  });
   if (result?.outcome === 'id_in_use') throw idInUse();
   if (!result?.scanner_view) return undefined;
   // A repeat has no owner's view, because it changed nothing.

@@ -53,10 +53,11 @@ export async function correctMeeting(trx: Db, now: Date, correction: Correction)
     .set({
       show_id: showId,
       chooser_id: memberId,
-      status_before: sql`meet_at(${showId}, ${memberId}, ${peerId}, ${memberId}, ${now})`,
+      status_before: sql`status_at(${memberId}, ${showId})`,
     })
     .where('id', '=', meetingId)
     .execute();
+  await sql`select meet_at(array[m], ${now}) from meetings m where id = ${meetingId}`.execute(trx);
   if (!wrongId) return;
 
   for (const userId of [memberId, peerId]) {

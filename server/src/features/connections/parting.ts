@@ -113,7 +113,7 @@ export async function unblock(services: Services, memberId: string, otherId: str
       .where(({ not, fn }) => not(fn<boolean>('blocked_pair', ['user_a', 'user_b'])))
       .executeTakeFirst();
     if (!lifted || !connection) return undefined;
-    await sql`select open_edges(${connection.id}, ${memberId}, ${otherId}, false)`.execute(trx);
+    await sql`select open_edges(array[c], '{}') from connections c where id = ${connection.id}`.execute(trx);
     return connection.id;
   });
   if (restoredId) await publishConnection(services, restoredId);

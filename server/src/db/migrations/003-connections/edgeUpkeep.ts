@@ -25,13 +25,16 @@ begin
     where m.connection_id = connection order by s.starts_at desc, s.id limit 1);
 end $$;
 
--- Lets a connected pair see each other. With a notice, the other is shown that it happened.
-create function open_edges(connection uuid, one uuid, other uuid, notice boolean) returns void language plpgsql as $$
+-- Lets connected pairs see each other. Members in the second list are shown a notice of it.
+create function open_edges(pairs connections[], notified uuid[]) returns void language plpgsql as $$
 begin
   insert into edges (member_id, peer_id, connection_id, unseen, shared_artist_count, last_met_at, last_show_id)
-  select member, peer, connection, unseen, (select cardinality(shared_artists(one, other))),
-    (select coalesce(max(met_at), 'epoch') from meetings where connection_id = connection), (select last_show_of(connection))
-  from (values (one, other, false), (other, one, notice)) sides (member, peer, unseen);
+  select unnest(array[user_a, user_b]), unnest(array[user_b, user_a]), id,
+    unnest(array[user_a = any(notified), user_b = any(notified)]), shared, last_met, last_show
+  from (
+    select *, cardinality(shared_artists(user_a, user_b)) as shared, last_show_of(id) as last_show,
+      (select coalesce(max(met_at), 'epoch') from meetings where connection_id = c.id) as last_met
+    from unnest(pairs) c offset 0) summaries;
 end $$;
 
 create function follow_meeting() returns trigger language plpgsql as $$

@@ -71,9 +71,7 @@ const TASKS = {
     await run(`tsx e2e/gallery/main.ts ${args.join(' ')}`);
   },
   async test() {
-    await build();
-    await installChrome();
-    await Promise.all([run('npm run lint'), run('npm run types')]);
+    await Promise.all([build(), installChrome(), run('npm run lint'), run('npm run types')]);
     for (const script of ['test:api', 'test:app', 'test:browser']) await run(`npm run ${script}`);
   },
 };

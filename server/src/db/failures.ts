@@ -19,6 +19,9 @@ export function isBadConnection(error: unknown): boolean {
 export const isPassingFailure = (error: unknown) =>
   isBadConnection(error) || STATEMENT_STATE.test((error as { code?: string }).code ?? '');
 
+/** Whether the statement gave up waiting for a lock, and so changed nothing. */
+export const isLockTimeout = (error: unknown) => (error as { code?: string }).code === '55P03';
+
 /** Whether this node had closed its pool, which it does only as it stops. */
 export const isPoolClosed = (error: unknown) =>
   /^Cannot use a pool after/.test((error as { message?: string }).message ?? '');

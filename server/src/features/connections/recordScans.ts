@@ -2,7 +2,7 @@
 import type { Connection } from '@music-social/core';
 import type pg from 'pg';
 import { batched } from '../../db/batched';
-import { isPassingFailure } from '../../db/failures';
+import { isLockTimeout, isPassingFailure } from '../../db/failures';
 import { prepared } from '../../db/prepared';
 
 /** Larger groups save little more, and leave the database's other cores idle. */
@@ -58,8 +58,8 @@ function saveGroup(pool: pg.Pool, group: Scan[]): [Scan, Promise<Result | undefi
     try {
       return (await saving).find(({ meeting }) => meeting === scan.id);
     } catch (error) {
-      if (group.length === 1 || isPassingFailure(error)) throw error;
-      // One scan's fault, such as a show that has just been deleted, must not fail the others.
+      if (group.length === 1 || (isPassingFailure(error) && !isLockTimeout(error))) throw error;
+      // One scan's fault, such as a show that is locked or has just been deleted, must not fail the others.
       return saveGroup(pool, [scan])[0]?.[1];
     }
   }

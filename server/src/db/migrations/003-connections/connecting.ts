@@ -29,6 +29,8 @@ declare
 begin
   select array_agg(s), array_agg(scanner) || array_agg(owner), array_remove(array_agg(show), null)
   into given, members, chosen_shows from json_populate_recordset(null::scan, asked) s;
+  -- A group gives up on a row that stays locked, and its scans are sent again alone, so that only one waits.
+  if cardinality(given) > 1 then set local lock_timeout = '500ms'; end if;
   -- Scans, blocks and removals between two people take turns on these rows.
   members := array(select id from users where id = any(members) order by id for no key update);
 

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@music-social/core';
+import { DAY, HOUR, MINUTE } from '@music-social/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { isConnectedOrEnded } from '../src/features/connections/access';
@@ -190,4 +190,16 @@ describe('Block', () => {
       expect(await itemsOf(ben, '/connections')).toEqual([]);
     }
   });
+});
+
+test('postponing a show that a pair attended takes its artist out of their count', async () => {
+  const [ana, ben] = await pair();
+  const show = await showIn(-1, ana);
+  await mark(ben, show, 'attended');
+  await connect(ana, ben, { showId: show.id });
+  expect(await itemsOf(ana, '/connections')).toMatchObject([{ sharedArtistCount: 1 }]);
+
+  await ok(ana.patch(`/shows/${show.id}`, { startsAt: new Date(Date.now() + HOUR).toISOString() }));
+  for (const member of [ana, ben])
+    expect(await itemsOf(member, '/connections')).toMatchObject([{ sharedArtistCount: 0 }]);
 });

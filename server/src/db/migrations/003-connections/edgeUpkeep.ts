@@ -94,8 +94,10 @@ begin
   perform from shows where id = changed.show_id for no key update;
   show_is_gone := not found;
   -- The offset keeps this to one probe for each connection, however big the crowd.
+  -- Postponing a show turns all who attended to going in one statement, before this runs for any of them.
   peers := array(select peer_id from edges e where member_id = changed.user_id and (show_is_gone or exists (
-    select from attendance where user_id = e.peer_id and show_id = changed.show_id and status = 'attended' offset 0)));
+    select from attendance where user_id = e.peer_id and show_id = changed.show_id
+      and (status = 'attended' or status = 'going' and new.status = 'going') offset 0)));
   if cardinality(peers) > 0 then
     perform recount_shared_artists(array(
       select (select connection_id from edges where member_id = changed.user_id and peer_id = peer) from unnest(peers) peer));

@@ -7,7 +7,8 @@ import { expect, test } from 'vitest';
 import { buildApp } from '../src/app';
 import { prepared } from '../src/db/prepared';
 import { drain } from '../src/http/drain';
-import { MAX_WAITING_QUERIES } from '../src/http/overload';
+import { resolveCode } from '../src/features/connections/resolveCode';
+import { MAX_WAITING } from '../src/http/overload';
 import { cleanUpIfDue, TIME_TO_ONBOARD } from '../src/jobs/cleanUp';
 import { vacuumEmbedded } from '../src/jobs/vacuum';
 import { MAX_STREAMS_PER_MEMBER } from '../src/live/events';
@@ -111,10 +112,14 @@ test("a runaway member's writes are refused for the rest of the minute, and nobo
   await ok(write(runaway));
 });
 
-test('a long queue for the database sheds requests until it clears', async () => {
+test.each([
+  ['queries', async () => (await services.pool.connect()).release()],
+  ['batched look-ups', () => resolveCode(services, { tagId: 'unknown-but-well-formed' })],
+])('a long queue of %s sheds requests until it clears', async (_, wait) => {
   const { pool } = services;
   const held = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
-  const queued = Array.from({ length: MAX_WAITING_QUERIES }, async () => (await pool.connect()).release());
+  const queued = Array.from({ length: MAX_WAITING }, wait);
+  await expect.poll(() => pool.waitingCount).toBeGreaterThan(0);
   const shed = await server.get('/health');
   for (const client of held) client.release();
   await Promise.all(queued);

@@ -5,6 +5,11 @@ import type pg from 'pg';
 /** How long a busy node gathers keys, at most. */
 const GATHERING_MS = 5;
 
+const callers = new WeakMap<pg.Pool, number>();
+
+/** How many are waiting for batched work. The pool's own queue counts a whole batch as one. */
+export const batchedCallers = (pool: pg.Pool) => callers.get(pool) ?? 0;
+
 /**
  * Work whose callers share one query: those who arrive together, or while the last query is under way.
  * Nothing is cached, and each query starts after its callers arrived, so no answer is stale.
@@ -34,5 +39,12 @@ export function batched<Key, Found>(lookUp: (pool: pg.Pool, keys: Key[]) => Prom
     return loader;
   }
 
-  return (pool: pg.Pool, key: Key) => (loaders.get(pool) ?? newLoader(pool)).load(key);
+  return async (pool: pg.Pool, key: Key) => {
+    callers.set(pool, batchedCallers(pool) + 1);
+    try {
+      return await (loaders.get(pool) ?? newLoader(pool)).load(key);
+    } finally {
+      callers.set(pool, batchedCallers(pool) - 1);
+    }
+  };
 }

@@ -1,15 +1,17 @@
 /** Quick refusals that keep one node useful when it is asked for too much. */
 import { MINUTE } from '@music-social/core';
+import { batchedCallers } from '../db/batched';
 import { unavailable } from './errors';
 import { tooFast } from './rateLimit';
 import type { Routes } from './routes';
 
-export const MAX_WAITING_QUERIES = 1000;
+export const MAX_WAITING = 1000;
 
 /** Judges by the queue for the database. Event-loop delay would mistake one slow query for overload. */
 export const shedLoad: Routes = (app, { pool }) => {
   app.addHook('onRequest', (_request, _reply, done) => {
-    if (pool.waitingCount < MAX_WAITING_QUERIES) done();
+    // While a connection is free, a batch of any size is about to be answered.
+    if (!pool.waitingCount || pool.waitingCount + batchedCallers(pool) < MAX_WAITING) done();
     else done(unavailable('overloaded', 'The server is busy. Try again in a moment.'));
   });
 };

@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { connectPair } from '../src/features/connections/connectPair';
 import { addVenue, type Caller, CITIES, ok, type Reply } from '../test/support/client';
+import { showIn } from '../test/support/connecting';
+import { startServer } from '../test/support/server';
 import { clusterForSuite, newFolder, type ServerNode, startNode, startPair } from './support';
 
 const REPEATS = 50;
@@ -68,3 +71,22 @@ test.each(['the embedded database', 'two nodes on PostgreSQL'])(
     expect(signIns, 'one sign-in code').toEqual({ 200: 1, 400: REPEATS - 1 });
   },
 );
+
+test('a scan that waits for a locked show lets the rest of its group go ahead', async () => {
+  const server = await startServer(await cluster.newDatabase());
+  onTestFinished(server.stop);
+  const [ana, ben, cem, dev] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
+  const show = await showIn(-1, ana);
+  const tap = (scanner, owner, showId?) =>
+    connectPair(server.services, { scannerId: scanner.id, ownerId: owner.id, method: 'nfc', showId });
+
+  let waiting;
+  await server.db.transaction().execute(async (trx) => {
+    await trx.selectFrom('shows').select('id').where('id', '=', show.id).forUpdate().execute();
+    waiting = Promise.allSettled([tap(ana, ben, show.id)]);
+    expect(await tap(cem, dev)).toMatchObject({ created: true });
+  });
+  expect(await waiting).toMatchObject([
+    { value: { created: true, connection: { shows: [{ id: show.id }] } } },
+  ]);
+});

@@ -15,6 +15,7 @@ test('every commit reaches the disk, and a second process is refused', { timeout
   const fsync = vi.spyOn(fs, 'fsyncSync');
   for (let n = 0; n < 20; n++) await pglite.query('insert into rows values ($1)', [n]);
   expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
+  fsync.mockRestore();
   await expect(openEmbedded(folder)).rejects.toThrow(/in use by another process/);
   await close();
 });

@@ -3,7 +3,7 @@ import type { PostgresPool, PostgresPoolClient, Transaction } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Db } from './database';
-import { isOutdatedPlan, isUndone } from './failures';
+import { isBadConnection, isOutdatedPlan, isUndone } from './failures';
 import type { Tables } from './tables';
 
 const MAX_TRIES = 3;
@@ -42,16 +42,21 @@ export function planningOnce(pool: pg.Pool): PostgresPool {
 
   async function connect() {
     const client = await pool.connect();
+    // A statement that we gave up on may still run. After a late `begin`, the connection's next user would
+    // write into a transaction that nobody commits, so such a connection is never used again.
+    let fault: Error | undefined;
     function query(text: string, values: unknown[]) {
+      if (fault) return Promise.reject(fault);
       const run = () =>
         client.query({ name: nameFor(text, values), text, values }).catch((error: unknown) => {
           if (isOutdatedPlan(error)) names.delete(text);
+          if (isBadConnection(error)) fault = error as Error;
           throw error;
         });
       return client.getTransactionStatus() === 'I' ? retrying(run) : run();
     }
     // Kysely's type also has a form of `query` for cursors, which are not in use.
-    return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    return { query, release: () => client.release(fault) } as unknown as PostgresPoolClient;
   }
 
   return { connect, end: () => pool.end() };

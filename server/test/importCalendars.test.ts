@@ -116,3 +116,33 @@ test('a location is found with its address after it, or added from its coordinat
     { name: 'Barn', address: 'Farm Lane', timeZone: 'Europe/London' },
   ]);
 });
+
+test("a zone's abbreviation means what the file defines, and nothing otherwise", async () => {
+  const { take, starts } = await newVenue();
+  const show = event('SUMMARY:Low', 'DTSTART;TZID=BST:20310701T200000');
+  expect((await take(show)).skipped).toEqual([{ line: 2, cause: expect.stringContaining('"BST"') }]);
+  await take(
+    show,
+    'BEGIN:VTIMEZONE\nTZID:BST\nBEGIN:STANDARD\nDTSTART:16010101T000000\nTZOFFSETFROM:+0100\nTZOFFSETTO:+0100\nEND:STANDARD\nEND:VTIMEZONE',
+  );
+  expect(await starts()).toEqual(['07-01T21:00']);
+});
+
+test('a series that changes from one date onwards is not listed at its old time', async () => {
+  const { take, starts } = await newVenue();
+  const jam = (...lines) => event('UID:onwards', 'SUMMARY:Jam', ...lines);
+  const { skipped } = await take(
+    jam('DTSTART:20310701T200000', 'RRULE:FREQ=WEEKLY;COUNT=4'),
+    jam('RECURRENCE-ID;RANGE=THISANDFUTURE:20310708T200000', 'DTSTART:20310708T210000'),
+  );
+  expect(skipped).toEqual([{ line: 2, cause: expect.stringContaining('THISANDFUTURE') }]);
+  expect(await starts()).toEqual(['07-08T21:00']);
+});
+
+test("a venue's own feed can have its locations left unread", async () => {
+  const { id } = await addVenue(sam);
+  const feed = calendar(
+    event('SUMMARY:A', 'DTSTART:20310401T200000', 'LOCATION:1 Broad St', 'GEO:52.5;13.4'),
+  );
+  expect(await shows(feed, { venue: id, column: ['venue='] })).toMatchObject({ added: 1, venuesAdded: 0 });
+});

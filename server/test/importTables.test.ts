@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
 import fs from 'node:fs';
 import { expect, test } from 'vitest';
 import { readDateTime } from '../src/features/imports/dates';
+import { allOrNothing } from '../src/features/imports/report';
 import { readSource } from '../src/features/imports/source';
+import { venueAdder } from '../src/features/imports/venueAdder';
 import { addShow, addVenue, CITIES, ok } from './support/client';
 import { importersFor } from './support/importing';
 import { serverForSuite } from './support/suite';
@@ -11,6 +14,8 @@ const sam = await server.signUp('Sam');
 const { shows, venues, write } = importersFor(server);
 const places = async (q) => (await ok(sam.get(`/places?${new URLSearchParams({ q })}`))).items;
 const lines = ({ skipped }) => skipped.map(({ line }) => line).sort((a, b) => a - b);
+
+const times = (listed) => listed.map(({ startsAt, endsAt }) => [startsAt.slice(5, 16), endsAt?.slice(5, 16)]);
 
 async function newVenue() {
   const { id } = await addVenue(sam);
@@ -88,6 +93,7 @@ test('GeoJSON gives points, the middles of outlines and addresses, and updates t
     added: 1,
     skipped: [{ line: 3, cause: 'The venue has no name.' }],
   });
+  await expect(venues(file('Gasse'), { column: ['address=Adresse'] })).rejects.toThrow('No column matches');
   expect(await venues(file('Hofgasse'))).toMatchObject({ added: 0, updated: 1 });
   expect(await places('hofhalle')).toMatchObject([
     { lat: 47.75, lng: 13.25, address: 'Hofgasse 2, Salzburg', timeZone: 'Europe/Vienna' },
@@ -148,6 +154,8 @@ test.each([
   '2027-02-30',
   'April 3',
   '3 April 2027 20:00-23:00',
+  '2027-04-03 22:00-02:00',
+  '2027-04-03 8pm-11',
   '2027-04-03 25:00',
   '2027-04-03 8pm EST',
   'soon',
@@ -166,9 +174,7 @@ Skipped hour,2031-03-30,,02:30,,
 Backwards,2031-04-02,,20:00,2031-04-01,22:00
 ,2031-04-03,,20:00,,`);
   expect(lines(report)).toEqual([6, 7, 8]);
-  expect(
-    (await listed()).map(({ startsAt, endsAt }) => [startsAt.slice(5, 16), endsAt?.slice(5, 16)]),
-  ).toEqual([
+  expect(times(await listed())).toEqual([
     ['01-10T23:00', '01-11T01:30'],
     ['01-11T19:00', undefined],
     ['01-12T20:00', undefined],
@@ -255,4 +261,119 @@ test("a spreadsheet's whole day number is midnight, unless another column has th
 test('windows-1252 keeps the letters and signs that Latin-1 lacks', () => {
   const file = write(Buffer.from('Guns N\x92 Roses \x96 \x8aum \x805', 'latin1'));
   expect(readSource(file, { encoding: 'windows-1252' }).text).toBe('Guns N’ Roses – Šum €5');
+});
+
+test('a show that is announced with a date keeps its plans when it gets a time, and then keeps the time', async () => {
+  const { take, listed } = await newVenue();
+  const announced = 'act,date,time\nLow,2041-07-04,TBA\nLow,2041-07-05,TBA';
+  await take(announced);
+  const [{ id }] = await listed();
+  await ok(sam.put(`/shows/${id}/attendance`, { status: 'going' }));
+  const timed = 'act,date,time,stage\nLow,2041-07-04,15:00,Tent\nLow,2041-07-04,21:00,Main';
+  expect(await take(timed)).toMatchObject({ added: 1, updated: 1 });
+  expect(await take(announced)).toMatchObject({ added: 0, updated: 0, unchanged: 2 });
+  expect(await listed()).toMatchObject([
+    { id, startsAt: '2041-07-04T15:00:00+02:00', endsAt: null, stage: 'Tent', myStatus: 'going' },
+    { startsAt: '2041-07-04T21:00:00+02:00' },
+    { startsAt: '2041-07-05T00:00:00+02:00' },
+  ]);
+});
+
+test('a zone in a header or a column is followed, and an abbreviation is not guessed at', async () => {
+  const { take, listed } = await newVenue();
+  await take('act,Start (UTC),End (UTC)\nA,2031-07-01 18:00,20:00');
+  const file = `act,start,Time zone
+B,2031-07-02 19:00,Europe/London
+C,2031-07-03 14:00:00-04,Asia/Tokyo
+D,2031-07-04,UTC
+E,2031-07-05 20:00,BST`;
+  expect((await take(file)).skipped).toEqual([{ line: 5, cause: expect.stringContaining('--column zone=') }]);
+  await take('act,start,tz\nE,2031-07-05 20:00,CEST', { column: ['zone='] });
+  expect(times(await listed())).toEqual([
+    ['07-01T20:00', '07-01T22:00'],
+    ['07-02T20:00', undefined],
+    ['07-03T20:00', undefined],
+    ['07-04T00:00', '07-05T00:00'],
+    ['07-05T20:00', undefined],
+  ]);
+});
+
+test('a range of times gives the start and the end', async () => {
+  const { take, listed } = await newVenue();
+  await take(
+    'act,date,time\nA,2031-07-01,22:00-02:00\nB,2031-07-02,8pm – 9:30 PM\nC,2031-07-03,9:00 to 10:00',
+  );
+  expect(times(await listed())).toEqual([
+    ['07-01T22:00', '07-02T02:00'],
+    ['07-02T20:00', '07-02T21:30'],
+    ['07-03T09:00', '07-03T10:00'],
+  ]);
+});
+
+test.each(['8:00,', '10:00,11:00 PM', '8:00 PM,11:00', '8:00-11:00 PM,'])(
+  'with no sign of a 24-hour clock, %s is not put in the morning',
+  async (cells) => {
+    const { take } = await newVenue();
+    expect(await take(`act,date,time,end\nA,2031-07-01,${cells}`)).toMatchObject({
+      added: 0,
+      skipped: [{ line: 2, cause: expect.stringContaining('morning or evening') }],
+    });
+  },
+);
+
+test('one time past noon shows that the clock has 24 hours', async () => {
+  const { take, listed } = await newVenue();
+  await take('act,start,end\nA,2031-07-01 23:00,1:00');
+  expect(times(await listed())).toEqual([['07-01T23:00', '07-02T01:00']]);
+});
+
+test('the operator hears which columns were read', async () => {
+  const { take } = await newVenue();
+  const heard = [];
+  await take('Date,Event,Doors,Show\n2031-07-01,Low,7pm,8pm', { onHeader: (text) => heard.push(text) });
+  expect(heard).toEqual([
+    'Reading artist from "Event", date from "Date", doors from "Doors". Not reading "Show".',
+  ]);
+});
+
+test('a quote that is left open cannot swallow the rows below it', async () => {
+  const { take, listed } = await newVenue();
+  const file = (note) =>
+    `Lineup\nact,start,note\nA,2031-07-01 20:00,${note}\n"Weird Al" Y,2031-07-02 20:00,\nC,2031-07-03 20:00,"Late"`;
+  await expect(take(file('"Best of'))).rejects.toThrow('opens on line 3');
+  await take(file('"""Best of\nthe year"", they say"'));
+  expect((await listed()).map(({ artist }) => artist)).toEqual(['A', '"Weird Al" Y', 'C']);
+});
+
+test("a postponed or ticked-off show is cancelled, and a formula's error is no artist", async () => {
+  const { take, listed } = await newVenue();
+  await take('act,start\nA,2041-07-01 20:00\nB,2041-07-02 20:00\nC,2041-07-03 20:00');
+  const report = await take(`act,start,status,cancelled
+A,2041-07-01 20:00,Postponed,
+B,2041-07-02 20:00,,TRUE
+C,2041-07-03 20:00,Sold out,FALSE
+#NAME?,2041-07-04 20:00,,`);
+  expect(lines(report)).toEqual([5]);
+  expect((await listed()).map(({ cancelled }) => cancelled)).toEqual([true, true, false]);
+});
+
+test("an address is put together in its country's order", async () => {
+  await venues(
+    'name,house number,street,zip,city,lat,lng\nDepot,1026,Garden St,19123,Philadelphia,39.96,-75.15',
+  );
+  expect(await places('depot')).toMatchObject([{ address: '1026 Garden St, Philadelphia 19123' }]);
+});
+
+test('adding many venues to a small table does not read the whole table for each', async () => {
+  const count = 1000;
+  await sql`analyze venues`.execute(server.db);
+  const rowsRead = await allOrNothing(server.db, true, async (trx) => {
+    const add = venueAdder(trx);
+    for (let n = 0; n < count; n++)
+      await add({ name: `Hall ${n}`, lat: 51.5, lng: -0.1, cityId: CITIES.london });
+    const { rows } = await sql`select (seq_tup_read + idx_tup_fetch)::int as total
+      from pg_stat_xact_user_tables where relname = 'venues'`.execute(trx);
+    return rows[0].total;
+  });
+  expect(rowsRead).toBeLessThan(count ** 2 / 5);
 });

@@ -37,7 +37,7 @@ export function addImportCommands(program: Command): void {
   command('venues')
     .description('from CSV or GeoJSON')
     .action((file: string, options: ImportOptions) => {
-      const rows = readVenues(readSource(file, options), options);
+      const rows = readVenues(readSource(file, options), { ...options, onHeader: console.log });
       return run(options, ({ db }, report) => importVenues(db, rows, options, report));
     });
 
@@ -47,7 +47,7 @@ export function addImportCommands(program: Command): void {
     .option('--city <name-or-id>', 'look for venues only in this city')
     .addOption(new Option('--date-order <order>', 'how to read 03/04/2027').choices(['dmy', 'mdy']))
     .action((file: string, options: ImportOptions) => {
-      const rows = readShows(readSource(file, options), options);
+      const rows = readShows(readSource(file, options), { ...options, onHeader: console.log });
       return run(options, (services, report) => importShows(services, rows, options, report));
     });
 }

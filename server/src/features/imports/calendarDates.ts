@@ -1,9 +1,10 @@
 /** Turns a calendar event's start, end and repeat rules into dates. */
 import ICAL from 'ical.js';
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 import type { ListedDate } from './listings';
 import { Skip } from './report';
 import { quoted } from './source';
+import { isZoneName } from './zones';
 
 const YEARS_AHEAD = 2;
 // A daily event that began a century ago takes fewer steps than this.
@@ -58,7 +59,7 @@ export function calendarDates(
   const times = (name: string) => event.getAllProperties(name).flatMap(timesOf);
 
   function momentOf({ wall, zone = venueZone }: CalendarTime): DateTime {
-    if (IANAZone.create(zone).isValid) return DateTime.fromISO(wall, { zone });
+    if (isZoneName(zone)) return DateTime.fromISO(wall, { zone });
     const defined = calendar.zones.get(zone);
     if (!defined) throw new Skip(`The time zone ${quoted(zone)} is unknown, and the file doesn't define it.`);
     const seconds = defined.utcOffset(ICAL.Time.fromDateTimeString(wall));
@@ -115,6 +116,10 @@ export function calendarDates(
 
   if (rules.some(({ freq }) => freq === 'SECONDLY' || freq === 'MINUTELY')) throw tooOften();
   const replaced = calendar.replaced.get(String(event.getFirstPropertyValue('uid'))) ?? [];
+  if (replaced.some((date) => date.getFirstParameter('range')))
+    throw new Skip(
+      "The series changes part-way (RANGE=THISANDFUTURE), which can't be read. Split it in two.",
+    );
   const leftOut = new Set(
     [...times('exdate'), ...replaced.flatMap(timesOf)].map((time) =>
       time.wholeDay ? dateAtVenue(time) : write(momentOf(time)),

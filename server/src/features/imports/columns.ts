@@ -18,7 +18,7 @@ export const COORDINATE_NAMES = {
   lng: ['lng', 'lon', 'long', 'longitude', 'venue lng', 'venue longitude', 'x'],
 };
 
-/** Applies `--column field=Header`. A header that is mapped is no longer read as anything else. */
+/** Applies `--column field=Header`. A mapped header is read as nothing else, and `field=` leaves a field unread. */
 export function withMappings<Field extends string>(
   usual: Vocabulary<Field>,
   mappings: string[] = [],
@@ -26,7 +26,7 @@ export function withMappings<Field extends string>(
   const fields = Object.keys(usual) as Field[];
   const mapped = new Map<Field, string>();
   for (const mapping of mappings) {
-    const [, name = '', header = ''] = /^([^=]*)=(.+)$/.exec(mapping) ?? [];
+    const [, name = '', header = ''] = /^([^=]*)=(.*)$/.exec(mapping) ?? [];
     const field = fields.find((known) => foldName(known) === foldName(name));
     if (!field)
       throw new OperatorError(`Write --column FIELD=HEADER, where FIELD is one of: ${fields.join(', ')}.`);
@@ -35,9 +35,16 @@ export function withMappings<Field extends string>(
   const taken = new Set(mapped.values());
   const namesOf = (field: Field) => {
     const header = mapped.get(field);
-    return header ? [header] : usual[field].map(foldName).filter((name) => !taken.has(name));
+    if (header !== undefined) return header ? [header] : [];
+    return usual[field].map(foldName).filter((name) => !taken.has(name));
   };
   return Object.fromEntries(fields.map((field) => [field, namesOf(field)])) as Vocabulary<Field>;
+}
+
+export function requireMapped(headers: string[], mappings: string[] = []): void {
+  const keys = new Set(['', ...headers.map(foldName)]);
+  const absent = mappings.find((mapping) => !keys.has(foldName(mapping.slice(mapping.indexOf('=') + 1))));
+  if (absent) throw new OperatorError(`No column matches --column ${quoted(absent)}.`);
 }
 
 /** Where each field is among the headers. A note in brackets, as in `Start (local)`, is ignored. */

@@ -1,10 +1,9 @@
 /** Reads a table however a spreadsheet saved it: any usual delimiter, with titles above the header and empty rows. */
-import { foldName } from '@music-social/core';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { OperatorError } from '../../operatorError';
-import { locate, type Row, type Vocabulary, withMappings } from './columns';
+import { locate, requireMapped, type Row, type Vocabulary, withMappings } from './columns';
 import { Skip } from './report';
-import { plainText, quoted } from './source';
+import { type ImportOptions, plainText, quoted } from './source';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
@@ -15,6 +14,15 @@ const LENIENT: Options = {
   ltrim: true,
   record_delimiter: '\n',
 };
+
+// What a spreadsheet saves for a formula that failed, as it takes a name such as `+Live+` to be.
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR)!)$/;
+
+function readCell(cell: string): string {
+  const text = plainText(cell);
+  if (FORMULA_ERROR.test(text)) throw new Skip(`A cell holds the spreadsheet error ${text}.`);
+  return text;
+}
 
 interface TableShape<Field extends string> {
   names: Vocabulary<Field>;
@@ -47,26 +55,40 @@ function findHeader<Field extends string>(
       `Found no column for ${fields.join(' or ')}. If this is a CSV file, name the column, as in --column ${fields[0]}=HEADER.`,
     );
   }
-  const keys = header.cells.map(foldName);
-  const absent = mappings?.find(
-    (mapping) => !keys.includes(foldName(mapping.slice(mapping.indexOf('=') + 1))),
-  );
-  if (absent) throw new OperatorError(`No column matches --column ${quoted(absent)}.`);
+  requireMapped(header.cells, mappings);
   return header;
+}
+
+function describeColumns(header: string[], places: Map<string, number>): string {
+  const read = [...places].map(([field, place]) => `${field} from ${quoted(header[place] ?? '')}`);
+  const used = new Set(places.values());
+  const unread = header.filter((name, place) => name.trim() && !used.has(place)).map(quoted);
+  return `Reading ${read.join(', ')}.${unread.length ? ` Not reading ${unread.join(', ')}.` : ''}`;
 }
 
 export function readCsv<Field extends string>(
   text: string,
   shape: TableShape<Field>,
-  mappings?: string[],
-): Row<Field>[] {
-  const { linesAbove, delimiter, cells: header, places } = findHeader(text, shape, mappings);
+  { column, onHeader }: ImportOptions,
+): { rows: Row<Field>[]; headers: Partial<Record<Field, string>> } {
+  const { linesAbove, delimiter, cells: header, places } = findHeader(text, shape, column);
+  onHeader?.(describeColumns(header, places));
+  const fieldsOf = (cells: string[]) =>
+    Object.fromEntries([...places].map(([field, place]) => [field, readCell(cells[place] ?? '')])) as Partial<
+      Record<Field, string>
+    >;
+  let lines: string[] | undefined;
   const headerKey = header.join();
   const rows: Row<Field>[] = [];
   let nextLine = linesAbove + 1;
 
   function take(cells: string[], lastLine: number) {
     const line = nextLine;
+    // Read leniently, a quote left open takes in every row down to the next quote. Read strictly, it throws.
+    if (cells.some((cell) => cell.startsWith('"') && cell.includes('\n'))) {
+      lines ??= text.split('\n');
+      parse(lines.slice(line - 1, linesAbove + lastLine).join('\n'), { delimiter, trim: true });
+    }
     nextLine = linesAbove + lastLine + 1;
     if (cells.every((cell) => !cell.trim()) || cells.join() === headerKey) return;
     const read = () => {
@@ -75,18 +97,17 @@ export function readCsv<Field extends string>(
           `The row has more cells than the header. Put quotes around a cell that holds ${quoted(delimiter)}.`,
         );
       }
-      const fields = [...places].map(([field, place]) => [field, plainText(cells[place] ?? '')]);
-      return Object.fromEntries(fields) as Partial<Record<Field, string>>;
+      return fieldsOf(cells);
     };
     rows.push({ line, read });
   }
 
   try {
     const table = text.replace(new RegExp(`^(?:[^\\n]*\\n){${linesAbove}}`), '');
-    parse(table, { ...LENIENT, delimiter, on_record: (cells, { lines }) => void take(cells, lines) });
+    parse(table, { ...LENIENT, delimiter, on_record: (cells, done) => void take(cells, done.lines) });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new OperatorError(`A quote that opens on line ${nextLine} is never closed. Nothing was imported.`);
   }
-  return rows;
+  return { rows, headers: fieldsOf(header) };
 }

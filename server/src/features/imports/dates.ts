@@ -20,6 +20,8 @@ const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b\.?/g
 const YEAR_LAST = /(?<![\d:./-])(\d\d?)([./-]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?![\d:])/;
 const TIME =
   /(?:^|[\sT])(?<hour>\d\d?)(?:(?:[:.h](?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?|h)(?: ?(?<half>[ap])\.?m?\.?)?| ?(?<bareHalf>[ap])\.?m\.?)(?: uhr)? ?(?<zone>z|utc|gmt)? ?(?<shift>[+-]\d\d(?::?\d\d)?)?$/i;
+const CLOCK = String.raw`\d\d?[:.h]\d\d|\d\d?(?:[:.]\d\d)? ?[ap]\.?m\.?`;
+const RANGE = new RegExp(`^(${CLOCK}) ?(?:[-–—]|to) ?(${CLOCK})$`, 'i');
 const DATE_FORMATS = [
   'yyyy M d',
   'yyyyMMdd',
@@ -54,6 +56,20 @@ export function settleDateOrder(cells: { line: number; text: string }[]): DateOr
   }
   return 'dmy';
 }
+
+/**
+ * The times, such as `8:00`, that may have lost their PM. There are none once a time such as `20:00` or
+ * `08:00` shows that the file's clock has 24 hours.
+ */
+export function doubtfulTimes(cells: string[]): Set<string> {
+  const bare = cells.filter((text) => /^\d\d?[:.]\d\d$/.test(text));
+  const has24Hours = cells.some((text) => /^(0\d?|1[3-9]|2\d)[:.]\d\d$|(^|[ T])(1[3-9]|2\d):\d\d/.test(text));
+  const has12Hours = cells.some((text) => /^\d[:.]\d\d$|\d ?[ap]\.?m\.?$/i.test(text));
+  return new Set(has12Hours && !has24Hours ? bare : []);
+}
+
+/** The two times of a cell such as `8pm – 11pm`, or nothing. */
+export const splitRange = (cell: string): string[] => RANGE.exec(cell)?.slice(1) ?? [];
 
 function readDate(text: string, order: DateOrder): string | null {
   const words = text
@@ -115,8 +131,8 @@ export function readDateTime(cell: string | undefined, order: DateOrder): Readin
   const time = clock?.groups && readTime(clock.groups);
   if (date === null || time === null || (!date && !time)) throw unreadable();
   const { zone, shift } = clock?.groups ?? {};
-  // `20:00-23:00` is a range. Only a full date and time can carry an offset.
-  if (shift && !zone && !/^\d{4}-?\d\d-?\d\d$/.test(dateText)) throw unreadable();
+  // `2027-04-03 22:00-02:00` may be a range. Programs that mean an offset also write a T or seconds.
+  if (shift && !zone && !/^\d{4}-?\d\d-?\d\d(T| \d\d?:\d\d(:| ?\+))/i.test(text)) throw unreadable();
   const offset = shift ? `${shift.slice(0, 3)}:${shift.length > 3 ? shift.slice(-2) : '00'}` : zone && 'Z';
   if (offset && offset !== 'Z' && Math.abs(parseInt(offset)) > 14) throw unreadable();
   return { date, time, offset };

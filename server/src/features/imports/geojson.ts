@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { OperatorError } from '../../operatorError';
-import { locate, type Row, type Vocabulary } from './columns';
+import { locate, requireMapped, type Row, type Vocabulary, withMappings } from './columns';
 import { Skip } from './report';
 import { lineFinder, plainText } from './source';
 
@@ -43,14 +43,20 @@ function parseFeatures(text: string): unknown[] {
   }
 }
 
+const propertyNames = (feature: unknown) => Object.keys(Feature.safeParse(feature).data?.properties ?? {});
+
 /** A feature's properties are its columns. Its position is the middle of its geometry. */
 export function readGeoJson<Field extends string>(
   text: string,
-  vocabulary: Vocabulary<Field>,
+  names: Vocabulary<Field>,
+  mappings?: string[],
 ): Row<Field | 'lat' | 'lng'>[] {
+  const vocabulary = withMappings(names, mappings);
+  const features = parseFeatures(text);
+  if (mappings) requireMapped([...new Set(features.flatMap(propertyNames))], mappings);
   const lineAt = lineFinder(text);
   const lines = Array.from(text.matchAll(/"type"\s*:\s*"Feature"/g), ({ index }) => lineAt(index));
-  return parseFeatures(text).map((feature, index) => ({
+  return features.map((feature, index) => ({
     line: lines[index] ?? 1,
     read() {
       const { properties, geometry } = Feature.parse(feature);

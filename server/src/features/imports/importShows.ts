@@ -13,6 +13,7 @@ import { readShowsCsv } from './showsCsv';
 import { readShowsIcs } from './showsIcs';
 import { type ImportOptions, quoted, type Source } from './source';
 import { venueFinder } from './venueFinder';
+import { dayOf, hasNoTime } from './wholeDays';
 
 const MAX_SHOWS = 500_000;
 
@@ -77,12 +78,15 @@ async function collect(trx: Db, rows: ListingRow[], options: ImportOptions, now:
   return { shows, uids, series, incomplete };
 }
 
-/** What the file leaves out, such as a stage or an end, is kept. */
+/** What the file leaves out, such as a time, a stage or an end, is kept. */
 function merge(stored: StoredShow, { columns, cancelled = stored.cancelled }: Incoming) {
+  const keepTime = hasNoTime(columns) && dayOf(columns) === dayOf(stored);
+  const { starts_at, starts_local } = keepTime ? stored : columns;
   const keepEnd =
     !columns.ends_local && startsApart(stored, columns) === 0 && stored.venue_id === columns.venue_id;
-  const { ends_local, over_at } = keepEnd ? stored : columns;
-  return { ...columns, ends_local, over_at, stage: columns.stage ?? stored.stage, cancelled };
+  const { ends_local, over_at } = keepTime || keepEnd ? stored : columns;
+  const stage = columns.stage ?? stored.stage;
+  return { ...columns, starts_at, starts_local, ends_local, over_at, stage, cancelled };
 }
 
 /** Members, then shows, as scans and plans lock them, so that an import can run beside a server. */

@@ -3,13 +3,15 @@ import type { Db } from '../../db/database';
 import { OperatorError } from '../../operatorError';
 import { zoneAt } from '../../time/wallClock';
 import { nearestCity } from '../cities/gazetteer';
-import { addVenue, venueColumns } from '../shows/venues';
+import { venueColumns } from '../shows/venues';
 import { differs } from '../shows/writes';
-import { COORDINATE_NAMES, readPoint, type Row, withMappings } from './columns';
+import { writeAddress } from './address';
+import { COORDINATE_NAMES, readPoint, type Row } from './columns';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';
 import { allOrNothing, type Report, Skip } from './report';
 import { type ImportOptions, quoted, type Source } from './source';
+import { venueAdder } from './venueAdder';
 
 const NAMES = {
   name: ['venue name', 'name', 'venue', 'title', 'place name', 'place', 'location', 'label'],
@@ -22,21 +24,19 @@ const NAMES = {
 };
 type VenueRow = Row<keyof typeof NAMES>;
 
-export function readVenues({ format, text }: Source, { column }: ImportOptions): VenueRow[] {
+export function readVenues({ format, text }: Source, options: ImportOptions): VenueRow[] {
   if (format === 'ics') throw new OperatorError('This is a calendar. Venues come from CSV or GeoJSON.');
-  if (format === 'geojson') return readGeoJson(text, withMappings(NAMES, column));
-  return readCsv(text, { names: NAMES, required: [['name'], ['lat'], ['lng']] }, column);
+  if (format === 'geojson') return readGeoJson(text, NAMES, options.column);
+  return readCsv(text, { names: NAMES, required: [['name'], ['lat'], ['lng']] }, options).rows;
 }
 
-const joined = (separator: string, ...parts: (string | undefined)[]) => parts.filter(Boolean).join(separator);
-
 function readVenue(row: VenueRow): PlaceInput {
-  const { name, address, street, number, postcode, town, ...position } = row.read();
+  const { name, address, ...parts } = row.read();
   if (!name) throw new Skip('The venue has no name.');
-  const point = readPoint(position);
+  const point = readPoint(parts);
   if (!point) throw new Skip(`${quoted(name)} has no coordinates.`);
-  const fromParts = street && joined(', ', joined(' ', street, number), joined(' ', postcode, town));
-  return PlaceInput.parse({ name, address: address || fromParts, ...point, cityId: nearestCity(point).id });
+  const { id: cityId, country } = nearestCity(point);
+  return PlaceInput.parse({ name, address: address || writeAddress(parts, country), ...point, cityId });
 }
 
 export function importVenues(
@@ -47,9 +47,9 @@ export function importVenues(
 ): Promise<void> {
   const linesByVenue = new Map<string, number>();
 
-  async function save(trx: Db, row: VenueRow) {
+  async function save(trx: Db, add: ReturnType<typeof venueAdder>, row: VenueRow) {
     const input = readVenue(row);
-    const { place, added } = await addVenue(trx, input, null);
+    const { place, added } = await add(input);
     const earlier = linesByVenue.get(place.id);
     if (earlier) throw new Skip(`${quoted(input.name)} is the same venue as on line ${earlier}.`);
     linesByVenue.set(place.id, row.line);
@@ -67,8 +67,9 @@ export function importVenues(
   }
 
   return allOrNothing(db, options.dryRun, async (trx) => {
+    const add = venueAdder(trx);
     for (const [index, row] of rows.entries()) {
-      const outcome = await report.attempt(row.line, () => save(trx, row));
+      const outcome = await report.attempt(row.line, () => save(trx, add, row));
       if (outcome) report[outcome]++;
       report.step(`Saved ${index + 1} of ${rows.length} rows`);
     }

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { findDuplicates, sameSlot, sameStage, type ShowColumns, startsApart } from '../shows/rules';
 import type { StoredShow } from '../shows/writes';
 import type { Report } from './report';
+import { dayOf, findOnSameDays, hasNoTime } from './wholeDays';
 
 const SAME_NIGHT = 12 * HOUR;
 const BATCH = 1000;
@@ -29,6 +30,10 @@ function resembles(stored: StoredShow, show: ShowColumns): boolean {
       .length >= 2
   );
 }
+
+/** A show is often announced with a date, and gets its time and stage later. */
+const differsOnlyInDetail = (a: ShowColumns, b: ShowColumns) =>
+  (hasNoTime(a) || hasNoTime(b)) && (!a.stage || !b.stage || sameStage(a, b));
 
 const identity = ({ import_uid, import_date }: Pick<Incoming, 'import_uid' | 'import_date'>) =>
   `${import_uid} ${import_date}`;
@@ -85,6 +90,17 @@ export async function matchShows(
   for (const show of shows) claim(show, sharingUid(show), resembles);
   for (const [show, candidates] of duplicates) claim(show, candidates, sameStage);
   for (const [show, candidates] of duplicates) claim(show, candidates, () => true);
+
+  for (const batch of inBatches(shows.filter((show) => !matches.has(show)))) {
+    const byDay = groupBy(
+      await findOnSameDays(
+        trx,
+        batch.map(({ columns }) => columns),
+      ),
+      dayOf,
+    );
+    for (const show of batch) claim(show, byDay.get(dayOf(show.columns)) ?? [], differsOnlyInDetail);
+  }
   return matches;
 }
 

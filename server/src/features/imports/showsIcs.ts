@@ -43,15 +43,19 @@ function* readable(parts: Iterable<{ parse(): ICAL.Component }>) {
   }
 }
 
-function locationIsStage(mappings: string[] = []): boolean {
-  if (mappings.every((mapping) => mapping.toLowerCase() === 'stage=location')) return mappings.length > 0;
-  throw new OperatorError('For a calendar, the only mapping is --column stage=location.');
+/** The field that LOCATION fills, if any. */
+function fieldOfLocation(mappings: string[] = []): 'venue' | 'stage' | undefined {
+  const mapping = mappings.join().toLowerCase();
+  if (!mapping) return 'venue';
+  if (mapping === 'stage=location') return 'stage';
+  if (mapping === 'venue=') return undefined;
+  throw new OperatorError('For a calendar, give either --column stage=location or --column venue=.');
 }
 
 export function readShowsIcs(text: string, options: ImportOptions): ListingRow[] {
   if (!/^END:VCALENDAR/im.test(text))
     throw new OperatorError('This calendar is cut short: it has no END:VCALENDAR.');
-  const locationField = locationIsStage(options.column) ? 'stage' : 'venue';
+  const locationField = fieldOfLocation(options.column);
   const events = [...components(text, 'VEVENT')];
   const calendar: Calendar = { zones: new Map(), replaced: new Map() };
   for (const zone of readable(components(text, 'VTIMEZONE'))) {
@@ -72,7 +76,7 @@ export function readShowsIcs(text: string, options: ImportOptions): ListingRow[]
       .filter((part) => part !== 'NaN');
     return {
       artist: plainText(value('summary')),
-      [locationField]: plainText(value('location').trim().replace(/,?\n/g, ', ')),
+      ...(locationField && { [locationField]: plainText(value('location').trim().replace(/,?\n/g, ', ')) }),
       point: locationField === 'venue' ? readPoint({ lat, lng }) : undefined,
       uid: value('uid').trim(),
       cancelled: /cancel/i.test(value('status')),

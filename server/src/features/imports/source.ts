@@ -14,6 +14,8 @@ export interface ImportOptions {
   dateOrder?: 'dmy' | 'mdy';
   venue?: string;
   city?: string;
+  /** Hears how a table's columns were understood, which is the only sign of a header that was misread. */
+  onHeader?: (account: string) => void;
 }
 
 export interface Source {
@@ -26,6 +28,7 @@ function readBytes(file: string): Buffer {
   if (!stats?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
   if (stats.size > MAX_FILE_BYTES)
     throw new OperatorError(`${file} is over 100 MB. Split it into smaller files.`);
+  if (!stats.size) throw new OperatorError(`${file} is empty. Give a CSV, ICS or GeoJSON file.`);
   return fs.readFileSync(file);
 }
 
@@ -36,7 +39,7 @@ function decode(bytes: Buffer, encoding: string): string {
     return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw new OperatorError(
-      `This file isn't ${encoding} text. Save it as UTF-8 CSV, ICS or GeoJSON, or name its encoding, ` +
+      `Can't read this file as ${encoding} text. Save it as UTF-8 CSV, ICS or GeoJSON, or name its encoding, ` +
         'as in --encoding windows-1252 or --encoding utf-16le.',
     );
   }
@@ -46,7 +49,7 @@ export function readSource(file: string, { encoding = 'UTF-8' }: ImportOptions):
   // A file saved from a terminal has colour codes, whose semicolons would also split a cell.
   const text = stripVTControlCharacters(decode(readBytes(file), encoding)).replace(/\r+\n?/g, '\n');
   if (/^\s*BEGIN:VCALENDAR/i.test(text)) return { format: 'ics', text };
-  return { format: /^\s*\{/.test(text) ? 'geojson' : 'csv', text };
+  return { format: /^\s*(\[\s*)?\{/.test(text) ? 'geojson' : 'csv', text };
 }
 
 // Only real tags go, so that a name such as `<3` or `<code>` survives.

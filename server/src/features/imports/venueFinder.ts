@@ -4,10 +4,11 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { OperatorError } from '../../operatorError';
 import { findCity, nearestCity, searchCities } from '../cities/gazetteer';
-import { addVenue, inCity, selectPlaces } from '../shows/venues';
+import { inCity, selectPlaces } from '../shows/venues';
 import type { Listing } from './listings';
 import { type Report, Skip } from './report';
 import { type ImportOptions, quoted } from './source';
+import { venueAdder } from './venueAdder';
 
 // A feed's pin for a large site can be well away from ours.
 const SAME_SITE_METERS = 2000;
@@ -37,6 +38,7 @@ const MOST_SHOWS_FIRST = sql`(select count(*) from shows where venue_id = venues
 
 export async function venueFinder(trx: Db, options: ImportOptions, report: Report) {
   const city = options.city ? readCity(options.city) : undefined;
+  const add = venueAdder(trx);
   const places = city ? selectPlaces(trx).where(inCity(city)) : selectPlaces(trx);
 
   async function find({ venue, address, point }: Wanted): Promise<Place> {
@@ -68,7 +70,7 @@ export async function venueFinder(trx: Db, options: ImportOptions, report: Repor
       );
     const [name, ...street] = address === undefined ? parts : [venue, address];
     const input = PlaceInput.parse({ name, address: street.join(), ...point, cityId: nearestCity(point).id });
-    const { place, added } = await addVenue(trx, input, null);
+    const { place, added } = await add(input);
     if (added) report.venuesAdded++;
     return place;
   }

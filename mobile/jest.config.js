@@ -40,6 +40,7 @@ const project = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: './trimFonts.js',
   projects: [project('ios'), project('android')],
   // The default leaves a core idle, which on two cores is half of them.
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),

@@ -92,6 +92,7 @@ const APP_INPUTS = [
   'babel.config.js',
   'metro.config.js',
   'calendarSwap.js',
+  'trimFonts.js',
 ];
 
 export const buildWeb = () =>

@@ -1,4 +1,4 @@
-/** Cuts the app's fonts down to what it draws. Metro runs this as it starts, and bundles the results. */
+/** Cuts the app's fonts down to what it draws. mobile/src/theme/fonts.ts imports the results. */
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import MapView from 'react-native-maps';
 import Modal from 'react-native-modal';
+import { ThemeProvider } from 'react-native-paper';
 import { connect } from '../../server/test/support/client';
 import { launch, server, setSignal, tap, type } from './support/app';
 
@@ -129,6 +130,7 @@ test('with reduced motion, screens and sheets appear at once and the map jumps',
 
   const screens = screen.UNSAFE_root.findAll(({ props }) => 'stackAnimation' in props);
   expect(new Set(screens.map(({ props }) => props.stackAnimation))).toEqual(new Set(['none']));
+  expect(screen.UNSAFE_getAllByType(ThemeProvider).at(-1).props.theme.animation.scale).toBe(0);
   for (const { props } of screen.UNSAFE_getAllByType(Modal))
     for (const { from, to } of [props.animationIn, props.animationOut])
       expect([from, to]).toEqual([{ opacity: 1 }, { opacity: 1 }]);

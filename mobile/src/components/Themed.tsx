@@ -1,14 +1,14 @@
 /** Gives everything below it the member's appearance and the system's motion and text settings. */
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { palettes } from '@music-social/core';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { useAppSelector } from '../store/hooks';
 import { type Theme, ThemeContext } from '../theme';
-import { paperTheme } from '../theme/libraries';
+import { Glyph } from '../theme/fonts';
+import { usePaperLook } from '../theme/libraries';
 import { useSystemTextScale } from '../theme/textScale';
 import type { IconName } from './ui';
 
@@ -25,7 +25,7 @@ const PAPER_ICONS: Record<string, IconName> = {
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
-    <Ionicons name={PAPER_ICONS[name] ?? (name as IconName)} size={size} color={color} aria-hidden />
+    <Glyph name={PAPER_ICONS[name] ?? (name as IconName)} size={size} color={color} aria-hidden />
   ),
 };
 
@@ -45,11 +45,15 @@ export function Themed({ children }: { children: ReactNode }) {
     }),
     [scheme, reducedMotion, textScale],
   );
+  const paper = usePaperLook(theme);
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme(theme)} settings={paperSettings}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
+      <PaperProvider theme={paper} settings={paperSettings}>
+        {/* Given a theme, PaperProvider puts its animations back to full speed. */}
+        <ThemeProvider theme={paper}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+        </ThemeProvider>
       </PaperProvider>
     </ThemeContext>
   );

@@ -1,17 +1,16 @@
 /** Our theme in the shapes that Paper and React Navigation take. */
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
 import { FONTS, type Theme } from '.';
 
-export function paperTheme({ scheme, colours, reducedMotion }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/** Laid over Paper's default theme. Importing its dark one would bundle all of Paper. */
+export function usePaperLook({ scheme, colours, reducedMotion }: Theme): MD3Theme {
   const { card } = colours;
-  return {
-    ...base,
+  return usePaperTheme<MD3Theme>({
+    dark: scheme === 'dark',
     animation: { scale: reducedMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
     colors: {
-      ...base.colors,
       primary: colours.accent,
       onPrimary: colours.onFill,
       primaryContainer: colours.accentTint,
@@ -26,6 +25,8 @@ export function paperTheme({ scheme, colours, reducedMotion }: Theme): MD3Theme 
       onSurface: colours.text,
       surfaceVariant: colours.field,
       onSurfaceVariant: colours.secondary,
+      surfaceDisabled: colours.field,
+      onSurfaceDisabled: colours.muted,
       outline: colours.border,
       outlineVariant: colours.divider,
       error: colours.danger,
@@ -39,7 +40,7 @@ export function paperTheme({ scheme, colours, reducedMotion }: Theme): MD3Theme 
         level5: card,
       },
     },
-  };
+  });
 }
 
 export const navigationTheme = ({ scheme, colours }: Theme): NavigationTheme => ({

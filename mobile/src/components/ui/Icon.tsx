@@ -1,5 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { type Colour, useTheme } from '../../theme';
+import { Glyph } from '../../theme/fonts';
 import type { IconName } from '../../theme/icons';
 
 export type { IconName };
@@ -14,5 +14,5 @@ export function Icon({
   size?: number;
   colour?: Colour;
 }) {
-  return <Ionicons name={name} size={size} color={useTheme().colours[colour]} aria-hidden />;
+  return <Glyph name={name} size={size} color={useTheme().colours[colour]} aria-hidden />;
 }

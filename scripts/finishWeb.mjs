@@ -1,23 +1,35 @@
-/** Lists the web build's files for its offline worker, and compresses them once so that the server never has to. */
-import { createHash } from 'node:crypto';
+/** Gives the web build its splash screen and its offline worker's list of files, and compresses it once. */
 import fs from 'node:fs';
 import path from 'node:path';
 import zlib from 'node:zlib';
-import { filesIn } from './steps.mjs';
+import { palettes } from '../core/src/palette.ts';
+import { markSvg } from './markSvg.mjs';
+import { filesIn, fingerprint } from './steps.mjs';
 
 const FOLDER = 'mobile/dist/web';
 const WORKER = path.join(FOLDER, 'offline-worker.js');
 
+const rewrite = (file, pattern, text) =>
+  fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace(pattern, text));
+
+/** In the page itself, since on one bar of signal the script comes many seconds later. */
+function splash(colours) {
+  const mark = markSvg({ span: 1, colours, pixels: 120 }).replaceAll('#', '%23');
+  return `#root:empty{background:${colours.page} url('data:image/svg+xml,${mark}') center no-repeat}`;
+}
+rewrite(
+  path.join(FOLDER, 'index.html'),
+  '</head>',
+  `<style>${splash(palettes.dark)}@media (prefers-color-scheme:light){${splash(palettes.light)}}</style></head>`,
+);
+
 const built = filesIn(FOLDER);
-const files = built
-  .filter((file) => file !== WORKER)
-  .map((file) => `/app/${path.relative(FOLDER, file).replaceAll(path.sep, '/')}`);
-// The files that change carry a hash in their names.
-const version = createHash('sha256').update(files.join()).digest('hex').slice(0, 16);
-const worker = fs.readFileSync(WORKER, 'utf8');
-fs.writeFileSync(
+const kept = built.filter((file) => file !== WORKER);
+const files = kept.map((file) => `/app/${path.relative(FOLDER, file).replaceAll(path.sep, '/')}`);
+rewrite(
   WORKER,
-  worker.replace(/const BUILD = .*/, `const BUILD = ${JSON.stringify({ version, files })};`),
+  /const BUILD = .*/,
+  `const BUILD = ${JSON.stringify({ version: fingerprint(kept), files })};`,
 );
 
 for (const file of built.filter((name) => /\.(js|css|html|ttf|wasm|json)$/.test(name))) {

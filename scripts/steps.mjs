@@ -33,7 +33,7 @@ export function filesIn(input) {
   return fs.readdirSync(full).flatMap((name) => filesIn(path.join(input, name)));
 }
 
-function fingerprint(inputs) {
+export function fingerprint(inputs) {
   const hash = createHash('sha256');
   for (const file of inputs.flatMap(filesIn).filter((name) => !/\.test\.tsx?$/.test(name))) {
     hash.update(file).update(fs.readFileSync(path.join(ROOT, file)));
@@ -103,6 +103,7 @@ export const buildWeb = () =>
         'package-lock.json',
         'core/src',
         'scripts/finishWeb.mjs',
+        'scripts/markSvg.mjs',
         'scripts/trimFonts.mjs',
         ...APP_INPUTS.map((name) => `mobile/${name}`),
       ],
@@ -114,6 +115,6 @@ export const buildWeb = () =>
         env: { WEB_BASE_URL: '/app' },
         ...QUIET,
       });
-      await run('node scripts/finishWeb.mjs', QUIET);
+      await run('tsx scripts/finishWeb.mjs', QUIET);
     },
   );

@@ -49,5 +49,9 @@ const report = console.error;
 console.error = (...args) =>
   /not wrapped in act|not configured to support act/.test(String(args[0])) || report(...args);
 
+// react-native-modal sets this off with every first sheet, and its stack would bury a real failure.
+const { warn } = console;
+console.warn = (...args) => /^InteractionManager has been deprecated/.test(args[0]) || warn(...args);
+
 for (const fake of jest.requireActual('node:fs').readdirSync(`${__dirname}/fakes`))
   jest.requireActual(`./fakes/${fake}`);

@@ -1,10 +1,10 @@
 /** The root: nests the error boundary, the store, the theme, the navigator and the toasts. */
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Themed } from './src/components/Themed';
-import { CrashGuard, Toasts } from './src/components/ui';
+import { CrashGuard, PhoneWidth, Toasts } from './src/components/ui';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createAppStore } from './src/store';
 import { startLiveUpdates } from './src/store/live';
@@ -25,7 +25,8 @@ export function App() {
     };
   }, [store, restored, stop]);
 
-  useEffect(() => (ready ? keepOpenedLinks(store) : undefined), [ready, store]);
+  // Before the navigator's effects, which in a browser take the link out of the address.
+  useLayoutEffect(() => (ready ? keepOpenedLinks(store) : undefined), [ready, store]);
 
   if (!ready || !fontsReady) return null;
   return (
@@ -33,10 +34,12 @@ export function App() {
       <SafeAreaProvider>
         <Provider store={store}>
           <Themed>
-            <CrashGuard>
-              <RootNavigator />
-            </CrashGuard>
-            <Toasts />
+            <PhoneWidth>
+              <CrashGuard>
+                <RootNavigator />
+              </CrashGuard>
+              <Toasts />
+            </PhoneWidth>
           </Themed>
         </Provider>
       </SafeAreaProvider>

@@ -3,6 +3,8 @@ import type { TextStyle } from 'react-native';
 export const space = { xs: 4, sm: 10, md: 18, lg: 28, xl: 40, xxl: 56, gutter: 24 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
+/** Screens and sheets grow no wider than this. */
+export const WIDEST = 560;
 
 /** Stage lights, for posters and confetti. Never behind or in text. */
 export const POSTER_LIGHTS = ['#00E5FF', '#FFC53D', '#FF8FB1', '#9BF06B', '#FF9356'] as const;

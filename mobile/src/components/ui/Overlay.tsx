@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme';
+import { useTheme, WIDEST } from '../../theme';
 import { SheetLayer, useCovered } from './layers';
 import { WindowLayer } from './WindowLayer';
 
@@ -73,5 +73,5 @@ export function Overlay({ visible, title, onClose, onHidden, children }: Overlay
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: 'black' },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: WIDEST, pointerEvents: 'box-none' },
 });

@@ -43,9 +43,6 @@ const styles = StyleSheet.create({
   dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 560,
-    alignSelf: 'center',
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },

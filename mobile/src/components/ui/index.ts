@@ -15,6 +15,7 @@ export * from './layout';
 export * from './Loaded';
 export * from './Overlay';
 export * from './PagedList';
+export * from './PhoneWidth';
 export * from './Press';
 export * from './Row';
 export * from './Screen';

@@ -216,6 +216,7 @@ test('a venue name that several share is settled by address or city, and never b
       { line: 4, cause: expect.stringContaining('No venue') },
     ],
   ]);
+  await expect(shows(file, { city: 'New York, NY' })).rejects.toThrow('--city "New York City, New York"');
   await shows('artist,start\nB,2031-05-01 20:00', { venue: 'The Crown', city: 'New York City' });
   expect((await ok(sam.get(`/shows?city=${CITIES.london}`))).items).toMatchObject([
     { artist: 'A', lat: 51.55 },
@@ -227,6 +228,7 @@ test('a file that is too large, broken or of another kind is refused whole', asy
   const huge = write('');
   fs.truncateSync(huge, 100_000_001);
   expect(() => readSource(huge, {})).toThrow('over 100 MB');
+  await expect(venues(`name,lat,lng${'\nA,1,1'.repeat(500_001)}`)).rejects.toThrow('over 500,000 rows');
   await expect(venues('name,lat,lng\nKept out,1,1\n"Open,2,2\nMore,3,3')).rejects.toThrow('line 3');
   for (const content of [
     '',

@@ -3,7 +3,7 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { OperatorError } from '../../operatorError';
 import { locate, requireMapped, type Row, type Vocabulary, withMappings } from './columns';
 import { Skip } from './report';
-import { type ImportOptions, plainText, quoted } from './source';
+import { type ImportOptions, limitRows, plainText, quoted } from './source';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
@@ -99,7 +99,7 @@ export function readCsv<Field extends string>(
       }
       return fieldsOf(cells);
     };
-    rows.push({ line, read });
+    limitRows(rows.push({ line, read }));
   }
 
   try {

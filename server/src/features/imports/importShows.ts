@@ -11,21 +11,14 @@ import { findByUid, inBatches, type Incoming, matchShows } from './matchShows';
 import { allOrNothing, type Report } from './report';
 import { readShowsCsv } from './showsCsv';
 import { readShowsIcs } from './showsIcs';
-import { type ImportOptions, quoted, type Source } from './source';
+import { type ImportOptions, limitRows, quoted, type Source } from './source';
 import { venueFinder } from './venueFinder';
 import { dayOf, hasNoTime } from './wholeDays';
-
-const MAX_SHOWS = 500_000;
-
-const tooMany = () =>
-  new OperatorError(
-    `This file has over ${MAX_SHOWS.toLocaleString('en')} shows. Split it into smaller files.`,
-  );
 
 export function readShows({ format, text }: Source, options: ImportOptions): ListingRow[] {
   if (format === 'geojson') throw new OperatorError('This is JSON. Shows come from CSV or ICS.');
   const rows = format === 'ics' ? readShowsIcs(text, options) : readShowsCsv(text, options);
-  if (rows.length > MAX_SHOWS) throw tooMany();
+  limitRows(rows.length);
   return rows;
 }
 
@@ -47,7 +40,7 @@ async function collect(trx: Db, rows: ListingRow[], options: ImportOptions, now:
     const [kept, dropped] = earlier && !earlier.cancelled ? [earlier, show] : [show, earlier];
     bySlot.set(slot, kept);
     if (dropped) report.skip(dropped.line, `${quoted(artist)} is the same show as on line ${kept.line}.`);
-    if (bySlot.size > MAX_SHOWS) throw tooMany();
+    limitRows(bySlot.size);
   }
 
   async function take(line: number, listing: Listing) {

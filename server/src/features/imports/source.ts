@@ -5,6 +5,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { OperatorError } from '../../operatorError';
 
 const MAX_FILE_BYTES = 100_000_000;
+const MAX_ROWS = 500_000;
 
 export interface ImportOptions {
   dryRun?: boolean;
@@ -30,6 +31,14 @@ function readBytes(file: string): Buffer {
     throw new OperatorError(`${file} is over 100 MB. Split it into smaller files.`);
   if (!stats.size) throw new OperatorError(`${file} is empty. Give a CSV, ICS or GeoJSON file.`);
   return fs.readFileSync(file);
+}
+
+/** Call as rows are gathered, so that a file with too many is refused before they fill the memory. */
+export function limitRows(count: number): void {
+  if (count <= MAX_ROWS) return;
+  throw new OperatorError(
+    `This file has over ${MAX_ROWS.toLocaleString('en')} rows or dates. Split it into smaller files.`,
+  );
 }
 
 function decode(bytes: Buffer, encoding: string): string {

@@ -17,12 +17,12 @@ const MOST_NAME_PARTS = 6;
 type Wanted = Pick<Listing, 'address' | 'point'> & { venue: string };
 
 function readCity(text: string) {
+  const [typedName = ''] = text.split(',');
   const found = searchCities(text, 1);
-  const city =
-    findCity(text) ?? found.find(({ name }) => foldName(name) === foldName(text.split(',')[0] ?? ''));
-  if (!city)
-    throw new OperatorError(`There is no city ${quoted(text)}. Write it like --city "Portland, Maine".`);
-  return city;
+  const city = findCity(text) ?? found.find(({ name }) => foldName(name) === foldName(typedName));
+  if (city) return city;
+  const [{ name, region } = { name: 'Portland', region: 'Maine' }] = searchCities(typedName, 1);
+  throw new OperatorError(`There is no city ${quoted(text)}. Write it like --city "${name}, ${region}".`);
 }
 
 function hasAddress({ address }: Place, wanted = ''): boolean {

@@ -1,11 +1,10 @@
 import { Command } from 'commander';
 import { addBackupCommands } from './commands/backup';
 import { addDemoCommands } from './commands/demo';
+import { explainFailure } from './commands/explainFailure';
 import { addImportCommands } from './commands/import';
 import { addReportsCommands } from './commands/reports';
 import { addServeCommand } from './commands/serve';
-import { isPassingFailure } from './db/failures';
-import { OperatorError } from './operatorError';
 import { VERSION } from './version';
 
 const program = new Command('music-social')
@@ -23,11 +22,6 @@ for (const add of [
 try {
   await program.parseAsync();
 } catch (error) {
-  // A failed system call, such as opening a file that isn't there, explains itself.
-  const explained = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
-  if (explained) console.error(error.message);
-  else if (error instanceof Error && isPassingFailure(error))
-    console.error(`The database couldn't finish the work (${error.message}). Run the command again.`);
-  else console.error(error);
+  console.error(explainFailure(error) ?? error);
   process.exitCode = 1;
 }

@@ -6,6 +6,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../src/backup/backUp';
 import { restore } from '../src/backup/restore';
+import { explainFailure } from '../src/commands/explainFailure';
 import { listForeignKeys } from '../src/db/catalogue';
 import { migrate } from '../src/db/migrate';
 import { MIGRATIONS } from '../src/db/migrations';
@@ -64,6 +65,25 @@ test('a damaged or newer backup restores nothing, and a whole one restores every
 
   await expect(restore(copy.db, file)).rejects.toThrow(/not empty/);
   expect(await contentsOf(copy.db)).toEqual(contents);
+});
+
+test('a backup never replaces anything but an ordinary file', async () => {
+  const link = path.join(folder, 'latest.backup');
+  fs.symlinkSync(file, link);
+  for (const target of [link, folder])
+    await expect(backUp(source.db, target)).rejects.toThrow('ordinary file');
+  expect(fs.readlinkSync(link)).toBe(file);
+});
+
+test("a database that holds another program's table is refused in words", async () => {
+  const failure = await source.db
+    .transaction()
+    .execute(async (trx) => {
+      await sql`create schema other; set local search_path = other; create table users ()`.execute(trx);
+      await migrate(trx);
+    })
+    .catch(explainFailure);
+  expect(failure).toMatch(/"users" already exists.*holds nothing else/);
 });
 
 test('an older backup goes through later migrations, and an older server refuses the result', async () => {

@@ -15,7 +15,9 @@ import { MAX_STREAMS_PER_MEMBER } from '../src/live/events';
 import { parcelJoiner, toParcels } from '../src/live/parcels';
 import { endOrphanedStreams } from '../src/live/routes';
 import { createLog } from '../src/log';
+import { createMailer } from '../src/mail/mailer';
 import { Caller, connect, ok } from './support/client';
+import { reservePort } from './support/server';
 import { openStream } from './support/stream';
 import { serverForSuite } from './support/suite';
 
@@ -87,6 +89,19 @@ test('logs are JSON with no token, code, address or text, even from a failure', 
   const text = JSON.stringify(entries.map(({ time, pid, ...rest }) => rest));
   for (const secret of [ana.token, ana.email, code, token, 'my secret', 'the bar'])
     expect(text).not.toContain(secret);
+});
+
+test('the log says why the mail server was not reached, and not whom the mail was for', async () => {
+  const { port, release } = await reservePort();
+  await release();
+  const lines: string[] = [];
+  const log = createLog('error', { write: (line) => lines.push(line) });
+  const mailer = createMailer({ ...services.config, smtpUrl: `smtp://me:hunter2@127.0.0.1:${port}` }, log);
+  await expect(mailer.send({ to: 'ana@example.com', subject: 'Hi', text: '' })).rejects.toMatchObject({
+    status: 503,
+  });
+  expect(lines).toEqual([expect.stringContaining('ECONNREFUSED')]);
+  expect(lines[0]).not.toMatch(/ana@|hunter2/);
 });
 
 test('long replies are compressed for callers that accept it', async () => {

@@ -15,6 +15,12 @@ async function inside<Result>(settings: Record<string, string>, work: (db: Db) =
   return work(database.db).finally(database.close);
 }
 
+test("a command that is run without the server's settings says that its database is new", async () => {
+  const settings = { DATA_DIR: newFolder() };
+  expect((await command(['reports'], settings)).output).toContain(`new database in ${settings.DATA_DIR}`);
+  expect((await command(['reports'], settings)).output).toBe('No reports.\n');
+});
+
 test('a backup of the embedded database restores into PostgreSQL, and back again', async () => {
   const embedded = { DATA_DIR: newFolder() };
   const file = path.join(newFolder(), 'move.backup');

@@ -48,6 +48,9 @@ async function writeSnapshot(trx: Db, file: string): Promise<number> {
 
 /** Copies one moment of the database. `file` is replaced only by a whole backup. Resolves to the count of rows. */
 export async function backUp(db: Db, file: string): Promise<number> {
+  // The rename below would put a file in place of a link, a pipe or a device such as /dev/stdout.
+  if (fs.lstatSync(file, { throwIfNoEntry: false })?.isFile() === false)
+    throw new OperatorError(`${file} is a folder, link or device. Name an ordinary file for the backup.`);
   const draft = `${file}.${process.pid}.partial`;
   try {
     const count = await db

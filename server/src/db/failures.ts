@@ -19,6 +19,10 @@ export function isBadConnection(error: unknown): boolean {
 export const isPassingFailure = (error: unknown) =>
   isBadConnection(error) || STATEMENT_STATE.test((error as { code?: string }).code ?? '');
 
+/** Whether our user lacks rights, another program's table is in the way, or an extension isn't installed. */
+export const isSetupFault = (error: unknown) =>
+  ['42501', '42P07', '0A000'].includes((error as { code?: string }).code ?? '');
+
 /** Whether the statement gave up waiting for a lock, and so changed nothing. */
 export const isLockTimeout = (error: unknown) => (error as { code?: string }).code === '55P03';
 

@@ -42,8 +42,10 @@ export function createMailer({ smtpUrl, mailFrom }: Config, log: Log): Mailer {
         await transport.sendMail({ from, to: { name: '', address: to }, ...content });
       } catch (error) {
         // The mail server's own words quote the address, so only its codes are logged.
-        const { code, command, responseCode, response } = error as Record<string, unknown>;
-        log.error({ code, command, responseCode }, "couldn't send mail");
+        const { code, command, responseCode, response, message } = error as Record<string, unknown>;
+        // A socket's words are Node's, and tell a closed port from a bad certificate.
+        const cause = code === 'ESOCKET' && !response ? message : undefined;
+        log.error({ code, command, responseCode, cause }, "couldn't send mail");
         if (command === 'RCPT TO' && NO_SUCH_MAILBOX.test(String(response)))
           throw invalidField('email', "That address can't receive mail. Check it for a typo.");
         throw unavailable('mail_unavailable', "Couldn't send the email. Try again in a moment.");

@@ -9,7 +9,6 @@ import { timestamp } from './time';
 
 const text = z.string();
 const list = <Shape extends z.ZodRawShape>(shape: Shape) => z.array(z.object(shape));
-const unlessBlocked = Person.nullable().describe('Null while there is a block between you');
 
 export const AccountExport = z.object({
   exportedAt: timestamp,
@@ -26,10 +25,10 @@ export const AccountExport = z.object({
     createdAt: timestamp,
     meetings: list({ metAt: timestamp, show: ShowSummary.nullable() }),
   }),
-  notes: list({ about: unlessBlocked, text }),
-  missedScans: list({ person: unlessBlocked, note: text.nullable(), scannedAt: timestamp }),
+  notes: list({ about: Person.nullable().describe('Null once they have ended the connection'), text }),
+  missedScans: list({ person: Person, note: text.nullable(), scannedAt: timestamp }),
   blocked: list({ person: Person, blockedAt: timestamp }),
-  removed: list({ person: unlessBlocked, removedAt: timestamp }),
+  removed: list({ person: Person, removedAt: timestamp }),
   visitors: list({ name: text, note: text.nullable(), savedAt: timestamp }),
   visits: list({ nameGiven: text, savedAt: timestamp }),
   plans: list({ show: ShowSummary, status: AttendanceStatus, updatedAt: timestamp }),

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { listTables } from '../src/db/catalogue';
 import { CITIES, connect, ok } from './support/client';
-import { itemsOf } from './support/connecting';
+import { itemsOf, showIn } from './support/connecting';
 import { leaveDetails, setScene } from './support/privacy/scene';
 import { openStream } from './support/stream';
 import { serverForSuite } from './support/suite';
@@ -69,6 +69,33 @@ test("the export has something from each of them, and nobody else's private data
     expect(text).toContain(`"secret ${mine}"`);
   for (const theirs of ["friend's secret", friend.email, outsiders.blocker.id, ana.token])
     expect(text).not.toContain(theirs);
+});
+
+test('an export is the same after being blocked as after being removed, and names whom you parted with', async () => {
+  for (const part of [
+    (leaver, left) => leaver.put(`/blocks/${left.id}`),
+    (leaver, _left, id) => leaver.delete(`/connections/${id}`),
+  ]) {
+    const [leaver, left] = await Promise.all([server.signUp('Kim'), server.signUp('Lee')]);
+    const { id } = await connect(leaver, left, { note: 'Too loud' });
+    await ok(left.put(`/connections/${id}/note`, { text: 'Red hat' }));
+    await ok(left.post(`/connections/${id}/messages`, { body: 'Hello' }));
+    await ok(part(leaver, left, id));
+    expect(await ok(left.get('/me/export'))).toMatchObject({
+      connections: [],
+      notes: [{ about: null, text: 'Red hat' }],
+      messagesSent: [],
+    });
+    expect((await ok(leaver.get('/me/export'))).notes).toMatchObject([{ about: { id: left.id } }]);
+  }
+});
+
+test("the export's journal is the one in the app", async () => {
+  const [kim, lee] = await Promise.all([server.signUp('Kim'), server.signUp('Lee')]);
+  const [marked, metAt, notStarted] = [await showIn(-48, kim), await showIn(-1, kim), await showIn(2, kim)];
+  await ok(kim.put(`/shows/${marked.id}/attendance`, { status: 'attended' }));
+  for (const { id } of [metAt, notStarted]) await connect(lee, kim, { showId: id });
+  expect((await ok(kim.get('/me/export'))).journal.map(({ id }) => id)).toEqual([marked.id, metAt.id]);
 });
 
 test('deletion leaves only shows, venues and the text of messages', async () => {

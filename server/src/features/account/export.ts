@@ -4,6 +4,7 @@ import type { Services } from '../../services';
 import { signedOut } from '../auth/sessions';
 import { findMe } from '../profiles/queries';
 import { POST_JSON } from '../pulse/feed';
+import { JOURNAL_SHOWS } from '../shows/journal';
 import { placeJson } from '../shows/showJson';
 
 type Sections = Omit<AccountExport, 'exportedAt' | 'profile'>;
@@ -12,11 +13,17 @@ const values = (value: string, from: string) => `to_json(array(select ${value} f
 const objects = (fields: string, from: string) => values(`json_build_object(${fields})`, from);
 
 const person = (id: string) => `(select person_json(u) from users u where u.id = ${id})`;
-const unlessBlocked = (id: string) => `case when not blocked_pair($1, ${id}) then ${person(id)} end`;
+// Nothing here may depend on whether the other person chose Block or Remove.
+const unlessTheyLeft = (id: string) => `case when ${id} in (
+  select peer_id from edges where member_id = $1
+  union all select blocked_id from blocks where blocker_id = $1
+  union all select removed_id from removals where remover_id = $1) then ${person(id)} end`;
+const CHATS_THEY_BLOCKED = `select c.id from blocks b join connections c
+  on (c.user_a, c.user_b) = (least(blocker_id, blocked_id), greatest(blocker_id, blocked_id)) where blocked_id = $1`;
 const show = (id: string) =>
   `(select met_show_json(s, v) from shows s join venues v on v.id = s.venue_id where s.id = ${id})`;
 
-/** Each is an SQL expression about the member `$1`. */
+/** Each is an SQL expression about the member `$1` at the time `$2`. */
 const SECTIONS: Record<keyof Sections, string> = {
   joinedAt: '(select created_at from accounts where id = $1)',
   photoJpegBase64: `(select translate(encode(jpeg, 'base64'), chr(10), '') from photos where account_id = $1)`,
@@ -34,9 +41,9 @@ const SECTIONS: Record<keyof Sections, string> = {
       )}`,
     'edges e join connections c on c.id = e.connection_id where e.member_id = $1 order by c.created_at',
   ),
-  notes: objects(`'about', ${unlessBlocked('n.about_id')}, 'text', n.text`, 'notes n where author_id = $1'),
+  notes: objects(`'about', ${unlessTheyLeft('n.about_id')}, 'text', n.text`, 'notes n where author_id = $1'),
   missedScans: objects(
-    `'person', ${unlessBlocked('m.owner_id')}, 'note', note, 'scannedAt', scanned_at`,
+    `'person', ${person('m.owner_id')}, 'note', note, 'scannedAt', scanned_at`,
     'missed_scans m where scanner_id = $1 order by scanned_at',
   ),
   blocked: objects(
@@ -44,7 +51,7 @@ const SECTIONS: Record<keyof Sections, string> = {
     'blocks b where blocker_id = $1 order by created_at',
   ),
   removed: objects(
-    `'person', ${unlessBlocked('r.removed_id')}, 'removedAt', removed_at`,
+    `'person', ${person('r.removed_id')}, 'removedAt', removed_at`,
     'removals r where remover_id = $1 order by removed_at',
   ),
   visitors: objects(
@@ -60,7 +67,7 @@ const SECTIONS: Record<keyof Sections, string> = {
     `'show', ${show('a.show_id')}, 'status', status, 'updatedAt', updated_at`,
     'attendance a where user_id = $1 order by updated_at',
   ),
-  journal: values(show('j.show_id'), 'journal_entries j where user_id = $1'),
+  journal: values(show('j.id'), `(${JOURNAL_SHOWS}) j order by starts_at`),
   showsAdded: values(show('mine.id'), 'shows mine where created_by = $1 order by starts_at'),
   venuesAdded: values(placeJson, 'venues v where created_by = $1 order by name'),
   meetups: objects(
@@ -79,7 +86,7 @@ const SECTIONS: Record<keyof Sections, string> = {
   ),
   messagesSent: objects(
     `'id', id, 'connectionId', connection_id, 'body', body, 'sentAt', sent_at`,
-    'messages where sender_id = $1 order by connection_id, seq',
+    `messages where sender_id = $1 and connection_id not in (${CHATS_THEY_BLOCKED}) order by connection_id, seq`,
   ),
   reports: objects(
     `'subject', subject, 'subjectId', subject_id, 'reason', reason, 'details', details, 'createdAt', created_at`,
@@ -87,7 +94,7 @@ const SECTIONS: Record<keyof Sections, string> = {
   ),
 };
 
-const readSections = prepared<{ sections: Sections }, [userId: string]>(
+const readSections = prepared<{ sections: Sections }, [userId: string, now: Date]>(
   'export-account',
   `select json_build_object(${Object.entries(SECTIONS)
     .map(([name, expression]) => `'${name}', ${expression}`)
@@ -95,7 +102,7 @@ const readSections = prepared<{ sections: Sections }, [userId: string]>(
 );
 
 export async function exportAccount({ db, pool, clock }: Services, userId: string): Promise<AccountExport> {
-  const [row] = await readSections(pool, userId);
+  const [row] = await readSections(pool, userId, clock.now());
   const profile = await findMe(db, userId);
   if (!row || !profile) throw signedOut();
   return { exportedAt: clock.now().toISOString(), profile, ...row.sections };

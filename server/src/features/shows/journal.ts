@@ -8,15 +8,17 @@ import { placeJson, showJson } from './showJson';
 
 const ENTRIES_PER_PAGE = 30;
 
+/** The shows in the journal of the member `$1` at the time `$2`. */
+export const JOURNAL_SHOWS = /* sql */ `
+  select id, starts_at, venue_id from shows
+  where starts_at <= $2 and id in (
+    select show_id from attendance where user_id = $1 and status = 'attended'
+    union select show_id from journal_entries where user_id = $1)`;
+
 // People come through edges, so a removed or blocked person drops out while the entry stays.
 // `met` names them by connection, so it reads indexes alone, and `distinct` has it worked out only once.
 const WITH_JOURNAL = /* sql */ `
-  with journal as (
-    select id, starts_at, venue_id from shows
-    where starts_at <= $2 and id in (
-      select show_id from attendance where user_id = $1 and status = 'attended'
-      union select show_id from journal_entries where user_id = $1)
-  ), met as (
+  with journal as (${JOURNAL_SHOWS}), met as (
     select distinct show_id, connection_id from edges e join meetings m using (connection_id) where e.member_id = $1
   )`;
 

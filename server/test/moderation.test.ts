@@ -82,6 +82,32 @@ test('the operator removes each kind of content', async () => {
   expect(await ok(troll.get('/me'))).toMatchObject({ displayName: troll.handle, bio: '' });
 });
 
+test('removing a show keeps what other members posted about it', async () => {
+  const { ana, troll } = await pair();
+  const { id: showId } = await addShow(troll);
+  await ok(ana.put(`/shows/${showId}/attendance`, { status: 'going' }));
+  await ok(ana.post('/posts', { kind: 'next_show', showId, body: 'Who else?' }));
+  await removeContent(server.services, (await ok(report(ana, 'show', showId))).id);
+  expect((await ok(ana.get('/me/posts'))).items).toMatchObject([{ body: 'Who else?', show: null }]);
+});
+
+test("a deleted account's message leaves an open chat when it is removed", async () => {
+  const { ana, troll, id: connectionId, thread } = await pair();
+  const { id } = await ok(troll.post(thread, { body: 'Rude' }));
+  await ok(troll.delete('/me'));
+  const stream = await openStream(ana);
+  await removeContent(server.services, (await ok(report(ana, 'message', id))).id);
+  expect(await stream.next('messageDeleted')).toEqual({ id, connectionId });
+});
+
+test('no later action on a report hides that it led to a suspension', async () => {
+  const { ana, troll } = await pair();
+  const { id } = await ok(report(ana, 'member', troll.id));
+  await suspend(server.services, id);
+  await removeContent(server.services, id);
+  await expect(dismiss(server.services, id)).rejects.toThrow('already closed, as suspended');
+});
+
 test('suspension ends sessions and hides the profile, code and tag until it is lifted', async () => {
   const { ana, troll } = await pair();
   const { token } = await ok(troll.get('/connect/code'));

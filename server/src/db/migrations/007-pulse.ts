@@ -6,7 +6,7 @@ create table posts (
   body text,
   artist text,
   track text,
-  show_id uuid references shows on delete cascade,
+  show_id uuid references shows on delete set null,
   created_at timestamptz(3) not null
 );
 create index on posts (author_id, created_at desc, id desc);

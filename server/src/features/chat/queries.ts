@@ -57,6 +57,19 @@ export const findThread = (db: Db, userId: string, connectionId: string) =>
     .where('connection_id', '=', connectionId)
     .executeTakeFirst();
 
+/** Both sides, the one whom a deleted account left, or nobody during a block. */
+export async function readersOf(db: Db, connectionId: string): Promise<string[]> {
+  const pair = await db
+    .selectFrom('connections')
+    .select(['user_a', 'user_b'])
+    .where('id', '=', connectionId)
+    .executeTakeFirst();
+  const readers = [];
+  for (const side of [pair?.user_a, pair?.user_b])
+    if (side && (await findThread(db, side, connectionId))) readers.push(side);
+  return readers;
+}
+
 /** Makes the thread's writers, on any node, take turns until this transaction ends. */
 export async function lockThread(trx: Db, connectionId: string): Promise<void> {
   await trx.selectFrom('connections').select('id').where('id', '=', connectionId).forNoKeyUpdate().execute();

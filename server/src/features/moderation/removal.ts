@@ -2,7 +2,7 @@
 import { foldName, type ReportSubject } from '@music-social/core';
 import { inTransaction } from '../../db/statements';
 import type { Services } from '../../services';
-import { removeMessage } from '../chat/queries';
+import { readersOf, removeMessage } from '../chat/queries';
 import { deletePost } from '../pulse/queries';
 
 type Remove = (services: Services, id: string) => Promise<void>;
@@ -37,17 +37,7 @@ const post: Remove = async (services, id) => {
 
 const message: Remove = async ({ db, events }, id) => {
   const deleted = await removeMessage(db, id);
-  if (!deleted) return;
-  const sides = await db
-    .selectFrom('edges')
-    .select('member_id')
-    .where('connection_id', '=', deleted.connectionId)
-    .execute();
-  events.publish(
-    sides.map((side) => side.member_id),
-    'messageDeleted',
-    deleted,
-  );
+  if (deleted) events.publish(await readersOf(db, deleted.connectionId), 'messageDeleted', deleted);
 };
 
 const show: Remove = async ({ db, events }, id) => {

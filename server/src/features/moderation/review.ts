@@ -44,14 +44,17 @@ const close = ({ db, clock }: Services, { id, subject, subjectId }: Report, outc
     .execute();
 
 export async function dismiss(services: Services, reportId: string): Promise<string> {
-  await close(services, await requireReport(services.db, reportId), 'dismissed');
+  const report = await requireReport(services.db, reportId);
+  if (report.outcome) throw new OperatorError(`That report is already closed, as ${report.outcome}.`);
+  await close(services, report, 'dismissed');
   return 'Dismissed.';
 }
 
 export async function removeContent(services: Services, reportId: string): Promise<string> {
   const report = await requireReport(services.db, reportId);
   await REMOVE[report.subject](services, report.subjectId);
-  await close(services, report, 'removed');
+  // The report is the operator's only record of whom they suspended.
+  await close(services, report, report.outcome === 'suspended' ? 'suspended' : 'removed');
   return report.subject === 'member'
     ? `Cleared the profile of @${report.author}.`
     : `Removed the ${report.subject}.`;

@@ -6,8 +6,10 @@ import { createAppStore } from '../src/store';
 import { api, itemsOf } from '../src/store/api';
 import { networkChanged } from '../src/store/device';
 import { scanWrite } from '../src/store/features/connect';
+import { partWith } from '../src/store/features/parting';
 import { noteWrite } from '../src/store/features/people';
 import { pulseApi } from '../src/store/features/pulse';
+import { reportWrite } from '../src/store/features/reports';
 import { settingsApi } from '../src/store/features/settings';
 import { CACHE_BUDGET_BYTES } from '../src/store/offlineCache';
 import { selectOutbox } from '../src/store/outbox/slice';
@@ -152,5 +154,22 @@ test('a request that hangs does not keep Pulse empty after an Unblock', async ()
   void store.dispatch(endpoints.hanging.initiate());
   await store.dispatch(settingsApi.endpoints.unblock.initiate(dee.id));
   await waitFor(() => expect(posts()).toMatchObject([{ body: 'Still here' }]));
+  await stop();
+});
+
+test('a queued report is filed before the block that follows it hides the message', async () => {
+  const [ana, troll] = [await server.signUp('Ana'), await server.signUp('Troll')];
+  const { id } = await connect(ana, troll);
+  const message = await ok(troll.post(`/connections/${id}/messages`, { body: 'Rude' }));
+  await freshPhone(ana);
+  const { store, stop } = await start();
+
+  void store.dispatch(reportWrite.submit({ subject: 'message', subjectId: message.id, reason: 'spam' }));
+  store.dispatch(partWith({ action: 'block', person: { id: troll.id, displayName: 'Troll' } }));
+  await waitFor(() => expect(selectOutbox(store.getState()).filter(({ refusal }) => !refusal)).toEqual([]));
+  expect(await ok(ana.get('/me/export'))).toMatchObject({
+    reports: [{ subjectId: message.id }],
+    blocked: [{ person: { id: troll.id } }],
+  });
   await stop();
 });

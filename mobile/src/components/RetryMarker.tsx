@@ -30,7 +30,7 @@ export function RetryMarker({ item, name }: { item: Queued; name: string }) {
           size="small"
           onPress={() => dispatch(writeDiscarded(item.id))}
         />
-      </Inline>{' '}
+      </Inline>
     </Inline>
   );
 }

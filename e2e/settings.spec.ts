@@ -7,11 +7,12 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   phone,
   server,
 }) => {
-  const [ana, ben] = await Promise.all([
+  const [ana, ben, cy] = await Promise.all([
     server.signUp('Ana', { bio: 'Front left.', favouriteArtists: ['Björk', 'Little Simz'] }),
     server.signUp('Ben'),
+    server.signUp('Cy'),
   ]);
-  await ok(ana.delete(`/connections/${(await connect(ana, ben)).id}`));
+  for (const former of [ben, cy]) await ok(ana.delete(`/connections/${(await connect(ana, former)).id}`));
   const page = await phone(ana);
   await button(page, 'Settings').click();
   await checkScreen(page, 'settings');
@@ -20,7 +21,14 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   await field(page, 'Name').fill('Ana Lúcia');
   await checkScreen(page, 'edit-profile');
   await button(page, 'Save').click();
-  await expect(page.getByTestId('profile-card')).toContainText('Ana Lúcia');
+  await expect(page.getByTestId('profile-card')).toContainText(/Ana Lúcia.*Front left/);
+  const fromTablet = {
+    handle: ana.handle,
+    displayName: 'Ana Lúcia',
+    bio: 'At the back.',
+    cityId: ana.city.id,
+  };
+  await ok(ana.put('/me', fromTablet));
   await button(page, /^Home city, Berlin/).click();
   await field(page, 'Search cities').fill('london');
   await button(page, /^London, England/).click();
@@ -30,7 +38,7 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
     .poll(() => ok(ana.get('/me')))
     .toMatchObject({
       displayName: 'Ana Lúcia',
-      bio: 'Front left.',
+      bio: 'At the back.',
       city: { name: 'London' },
       settings: { listedAtShows: true, notifyMessages: false },
     });
@@ -40,7 +48,9 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   await expect(page.getByRole('switch', { name: 'Reminders' })).toBeChecked();
 
   await button(page, 'Recently ended connections').click();
-  await expect(button(page, 'Report Ben')).toBeVisible();
+  await expect(button(page, 'Report Cy')).toBeVisible();
+  await connect(ana, cy);
+  await expect(button(page, 'Report Cy')).toBeHidden();
   await checkScreen(page, 'ended');
   await button(page, 'Block Ben').click();
   await checkScreen(page, 'block');
@@ -49,13 +59,20 @@ test('Settings edits the profile, keeps choices, blocks and unblocks, exports, a
   await button(page, 'Blocked people').click();
   await expect(button(page, 'Unblock Ben')).toBeVisible();
   await checkScreen(page, 'blocked');
+  await button(page, 'Report Ben').click();
+  await page.getByRole('radio', { name: 'Something else' }).click();
+  await button(page, 'Send Report').click();
+  await expect(text(page, 'Report sent.')).toBeVisible();
   await button(page, 'Unblock Ben').click();
   await expect(text(page, "You haven't blocked anyone.")).toBeVisible();
   await button(page, 'Back').click();
 
   const download = page.waitForEvent('download');
   await button(page, /^Export your data/).click();
-  expect(JSON.parse(fs.readFileSync(await (await download).path(), 'utf8')).profile.handle).toBe(ana.handle);
+  expect(JSON.parse(fs.readFileSync(await (await download).path(), 'utf8'))).toMatchObject({
+    profile: { handle: ana.handle },
+    reports: [{ subject: 'member', subjectId: ben.id }],
+  });
   await checkScreen(page, 'settings-end');
 
   await button(page, 'Delete account').click();

@@ -1,5 +1,7 @@
 import type { Person } from '@music-social/core';
-import { Avatar, Button, EmptyState, PagedList, Row, Screen } from '../components/ui';
+import { useState } from 'react';
+import { ReportSheet, type ReportTarget } from '../components/ReportSheet';
+import { Avatar, Button, EmptyState, IconButton, PagedList, Row, Screen } from '../components/ui';
 import { asFailure } from '../services/http';
 import { toast } from '../services/toasts';
 import { itemsOf } from '../store/api';
@@ -10,6 +12,7 @@ import { useAppSelector } from '../store/hooks';
 export function BlockedScreen({ onBack }: { onBack(): void }) {
   const query = settingsApi.useBlockedInfiniteQuery();
   const [unblock, { isLoading, originalArgs }] = settingsApi.useUnblockMutation();
+  const [reported, setReported] = useState<ReportTarget>();
   const blocked = itemsOf(query.currentData);
   const queued = useAppSelector(partingWrite.selectQueued)
     .filter(({ payload, refusal }) => payload.action === 'block' && !refusal)
@@ -25,7 +28,7 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
   return (
     <Screen
       title="Blocked people"
-      subtitle="Unblocking restores your connection."
+      subtitle="They can't message or connect with you."
       onBack={onBack}
       scroll={false}
       busy={query.isFetching}
@@ -52,14 +55,22 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
             details={[`@${person.handle}`]}
             leading={<Avatar person={person} />}
             action={
-              <Button
-                title="Unblock"
-                label={`Unblock ${person.displayName}`}
-                look="outlined"
-                size="small"
-                busy={isLoading && originalArgs === person.id}
-                onPress={() => letBack(person)}
-              />
+              <>
+                <IconButton
+                  icon="flag-outline"
+                  colour="secondary"
+                  label={`Report ${person.displayName}`}
+                  onPress={() => setReported({ subject: 'member', id: person.id })}
+                />
+                <Button
+                  title="Unblock"
+                  label={`Unblock ${person.displayName}`}
+                  look="outlined"
+                  size="small"
+                  busy={isLoading && originalArgs === person.id}
+                  onPress={() => letBack(person)}
+                />
+              </>
             }
           />
         )}
@@ -72,6 +83,7 @@ export function BlockedScreen({ onBack }: { onBack(): void }) {
           )
         }
       />
+      <ReportSheet target={reported} onClose={() => setReported(undefined)} />
     </Screen>
   );
 }

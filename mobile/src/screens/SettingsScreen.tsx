@@ -32,6 +32,8 @@ export function SettingsScreen({ onEditProfile, onOpenBlocked, onOpenEnded, onBa
   const dispatch = useAppDispatch();
   const me = useMe();
   const appearance = useAppSelector((state) => state.device.appearance);
+  // Another device, or the operator, may have changed the profile.
+  const latest = accountApi.useMeQuery();
   const { data: info } = accountApi.useServerInfoQuery();
   const [saveProfile, { isLoading }] = accountApi.useSaveProfileMutation();
   const [choosingCity, setChoosingCity] = useState(false);
@@ -41,14 +43,17 @@ export function SettingsScreen({ onEditProfile, onOpenBlocked, onOpenEnded, onBa
     Contact: info?.contactUrl,
   }).flatMap(([title, url]) => (url ? [{ title, url }] : []));
 
+  // Saving replaces the whole profile, so it starts from the server's copy.
   async function moveTo(city: City) {
-    const { handle, displayName, bio, favouriteArtists } = me;
+    const current = await latest.refetch();
+    if (!current.isSuccess) return toast(asFailure(current.error).message, 'danger');
+    const { handle, displayName, bio, favouriteArtists } = current.data;
     const { error } = await saveProfile({ handle, displayName, bio, favouriteArtists, cityId: city.id });
     if (error) toast(asFailure(error).message, 'danger');
   }
 
   return (
-    <Screen title="Settings" onBack={onBack} busy={isLoading}>
+    <Screen title="Settings" onBack={onBack} busy={isLoading || latest.isFetching}>
       <ProfileCard profile={me} />
       <Button title="Edit Profile" look="outlined" onPress={onEditProfile} />
       <Panel title="Shows">

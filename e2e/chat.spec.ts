@@ -15,6 +15,11 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   const page = await phone(ana);
   const bubble = (words) => page.getByTestId('message').filter({ hasText: words });
   const unread = async () => (await ok(ana.get('/chats'))).items[0].unreadCount;
+  const setTab = (state) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
   async function say(words) {
     await field(page, 'Message').fill(words);
     await button(page, 'Send').click();
@@ -39,8 +44,14 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   await say('مرحبا 👩🏽‍🎤');
   await expect(bubble('مرحبا 👩🏽‍🎤')).toContainText('Sent');
   await expect(bubble('مرحبا')).toBeInViewport();
+  await expect(page.getByText('مرحبا')).toHaveCSS('text-align', 'start');
+
+  await setTab('hidden');
   await benSays('Front left?');
   await expect(bubble('Front left?')).toBeInViewport();
+  expect(await unread()).toBe(1);
+  await setTab('visible');
+  await expect.poll(unread).toBe(0);
 
   await page.context().setOffline(true);
   await say('Never mind');
@@ -91,7 +102,8 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
   await openTab(page, 'People');
   await ok(ben.delete('/me'));
   await button(page, /^Deleted user/).click();
-  await expect(bubble('Missed this one')).toBeVisible();
+  await expect(button(page, /^Deleted user: Missed this one/)).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage['saved.cache'])).not.toContain(ben.id);
   await expect(field(page, 'Message')).toBeHidden();
   await checkScreen(page, 'chat-closed');
   await button(page, 'Delete chat').click();

@@ -3,7 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { connect, ok } from '../../server/test/support/client';
 import { planMeetup } from '../../server/test/support/meetups';
-import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
+import { createAppStore } from '../src/store';
+import { streamEvent } from '../src/store/reactions';
+import { freshPhone, launch, relaunch, server, setSignal, tap, type } from './support/app';
 
 const { tray } = notifee;
 const shown = (id) => waitFor(() => expect(tray.shown.get(id)).toBeDefined()).then(() => tray.shown.get(id));
@@ -31,6 +33,13 @@ test('news notifies as the switches allow, a tap opens its screen, and permissio
   });
   expect(notifee.requestPermission).not.toHaveBeenCalled();
 
+  const { seq } = await benSays('Read on the tablet');
+  await waitFor(() => expect(tray.shown.get(`chat-${id}`).body).toBe('Read on the tablet'));
+  await ok(ana.put(`/connections/${id}/read`, { seq }));
+  await waitFor(() => expect(tray.shown.size).toBe(0));
+
+  await benSays('Where are you?');
+  await shown(`chat-${id}`);
   await act(() => notifee.tap(`chat-${id}`));
   await screen.findByLabelText('Send');
   await benSays('Seen as it arrives');
@@ -60,7 +69,7 @@ test('news notifies as the switches allow, a tap opens its screen, and permissio
   await waitFor(() => expect(tray.shown.size).toBe(0));
 });
 
-test('a tap that starts the app opens its chat', async () => {
+test('a tap that starts the app opens its chat, where an unsent reply gets a retry marker', async () => {
   const { ana, id, benSays } = await pair();
   await benSays('Doors at eight');
   await freshPhone(ana);
@@ -72,4 +81,24 @@ test('a tap that starts the app opens its chat', async () => {
   }
   relaunch();
   expect(await screen.findByText('Doors at eight')).toBeOnTheScreen();
+
+  await type('Message', 'In the queue');
+  setSignal(false);
+  await tap('Send');
+  await screen.findByLabelText('Retry message');
+  // A browser draws words outside a Text, but React Native reports an error.
+  const strayWords = screen.UNSAFE_root.findAll(({ type: host }) => host === 'View').flatMap(({ children }) =>
+    children.filter((child) => typeof child === 'string'),
+  );
+  expect(strayWords).toEqual([]);
+});
+
+test('a message that the operator removes leaves the tray', async () => {
+  await freshPhone();
+  const { store, restored, stop } = createAppStore();
+  await restored;
+  await notifee.displayNotification({ id: 'chat-1', body: 'Rude', android: { channelId: 'notifyMessages' } });
+  store.dispatch(streamEvent({ name: 'messageDeleted', data: { id: '2', connectionId: '1' } }));
+  expect(tray.shown.has('chat-1')).toBe(false);
+  await stop();
 });

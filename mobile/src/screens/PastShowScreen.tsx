@@ -23,7 +23,7 @@ import { showsApi } from '../store/features/shows';
 import { useAppDispatch, useAppSelector, useMe } from '../store/hooks';
 import { space } from '../theme';
 import { dayLabel } from '../utils/placeTime';
-import { dotted } from '../utils/words';
+import { dotted, isolated } from '../utils/words';
 
 export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddShow(city: City): void }) {
   const dispatch = useAppDispatch();
@@ -40,7 +40,7 @@ export function PastShowScreen({ onClose, onAddShow }: { onClose(): void; onAddS
 
   function markAttended(show: Show) {
     void dispatch(planWrite.submit({ show, status: 'attended' }));
-    toast(`${show.artist} is in your journal.`);
+    toast(`${isolated(show.artist)} is in your journal.`);
     onClose();
   }
 

@@ -1,5 +1,5 @@
 /** The part of a chat that the phone holds. */
-import type { Message } from '@music-social/core';
+import { DELETED_USER, type Message } from '@music-social/core';
 
 export interface Thread {
   /** Oldest first. */
@@ -27,11 +27,22 @@ export function addMessages(thread: Thread, arrivals: Message[]): void {
 
 /** Folds in a fetch, which also tells of removals that the stream missed. */
 export function mergeFetch(thread: Thread, { messages, fetchedSeq, older, removed }: Thread): void {
-  if (!thread.fetchedSeq) thread.older = older;
+  if (!thread.fetchedSeq) {
+    thread.older = older;
+    // What the stream brought may end before this page starts. Paging back brings it again, with no hole.
+    const start = messages[0]?.seq ?? 0;
+    thread.messages = thread.messages.filter(({ seq }) => seq >= start);
+  }
   thread.fetchedSeq = Math.max(thread.fetchedSeq, fetchedSeq);
   addMessages(thread, messages);
   thread.removed = removed;
   if (removed) thread.messages = thread.messages.filter(({ seq }) => !removed.includes(seq));
+}
+
+/** Takes a deleted account's name off its messages, which no fetch brings again. */
+export function anonymise({ messages }: Thread, myId: string | null): void {
+  for (const message of messages)
+    if (message.senderId !== myId) Object.assign(message, { senderId: null, senderName: DELETED_USER });
 }
 
 /** Where catching up starts: after the last fetch, or before our oldest message that may since have been read. */

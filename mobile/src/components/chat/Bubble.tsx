@@ -6,13 +6,14 @@ import type { OutgoingMessage } from '../../store/features/chat';
 import type { Queued } from '../../store/outbox/slice';
 import { radius, space, useTheme } from '../../theme';
 import { dotted } from '../../utils/words';
+import { Paragraph } from '../Paragraph';
 import { RetryMarker } from '../RetryMarker';
 import { Button, Press, Text } from '../ui';
 
 function Words({ body, status }: { body: string; status: string }) {
   return (
     <>
-      <Text>{body}</Text>
+      <Paragraph>{body}</Paragraph>
       <Text variant="small" colour="secondary" style={styles.status}>
         {status}
       </Text>

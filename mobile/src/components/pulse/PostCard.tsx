@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { dayLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
+import { Paragraph } from '../Paragraph';
 import { ShowThumb } from '../shows/ShowArt';
 import { Avatar, Card, Column, Inline, Press, Text } from '../ui';
 
@@ -61,7 +62,7 @@ export function PostCard({ post, now, action, onOpenShow, children }: PostCardPr
           </Column>
           {action}
         </Inline>
-        {body ? <Text>{body}</Text> : null}
+        {body ? <Paragraph>{body}</Paragraph> : null}
         {kind === 'listening' && artist && <Music caption="Now listening" title={artist} detail={track} />}
         {show && (
           <Press label={`Next show: ${show.artist}, ${where}`} onPress={() => onOpenShow(show.id)}>

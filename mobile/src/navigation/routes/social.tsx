@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { KeepChats } from '../../components/chat/KeepChats';
+import { useInForeground } from '../../hooks/useInForeground';
 import { ChatScreen } from '../../screens/ChatScreen';
 import { MyPostsScreen } from '../../screens/MyPostsScreen';
 import { PulseScreen } from '../../screens/PulseScreen';
@@ -7,11 +8,14 @@ import type { FeatureRoutes, RouteProps } from '../params';
 
 function Chat({ navigation, route }: RouteProps<'Chat'>) {
   const { connectionId } = route.params;
+  const focused = useIsFocused();
+  // A browser's hidden tab keeps its stream, but nobody is reading there.
+  const inForeground = useInForeground();
   return (
     <ChatScreen
       key={connectionId}
       connectionId={connectionId}
-      inView={useIsFocused()}
+      inView={focused && inForeground}
       onOpenPerson={() => navigation.popTo('Connection', { id: connectionId })}
       onBack={navigation.goBack}
     />

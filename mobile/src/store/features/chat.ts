@@ -1,14 +1,21 @@
 /** Chats: the list with its unread counts, each thread, and messages on their way. */
 import type { Chat, Message, MessagePage, Page, Person } from '@music-social/core';
 import type { Outcome } from '../../services/http';
-import { addMessages, catchUpPoint, emptyThread, mergeFetch, type Thread } from '../../utils/thread';
+import {
+  addMessages,
+  anonymise,
+  catchUpPoint,
+  emptyThread,
+  mergeFetch,
+  type Thread,
+} from '../../utils/thread';
 import { api } from '../api';
 import { forget } from '../offlineCache';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
 import type { RootState, StoreAccess } from '../types';
 import { wholeList } from '../wholeList';
-import { connectionEnded, partingChosen } from './parting';
+import { partingChosen } from './parting';
 
 interface ChatSummary {
   connectionId: string;
@@ -170,11 +177,18 @@ onStreamEvent('messageDeleted', ({ id, connectionId }, store) => {
   store.dispatch(api.util.invalidateTags([LIST]));
 });
 
-// Only the server can say whether the chat is gone, or stays as a deleted account's.
-onAction(connectionEnded.match, ({ payload: { id } }, { dispatch, getState }) => {
-  dispatch(api.util.invalidateTags([LIST]));
-  if (id && heldThread(getState(), id))
-    void dispatch(thread.initiate(id, { subscribe: false, forceRefetch: true }));
+// The list also tells of chats that ended while the phone was away.
+onAction(chats.matchFulfilled, ({ payload: list }, { dispatch, getState }) => {
+  const state = getState();
+  for (const id of chatApi.util.selectCachedArgsForQuery(state, 'thread')) {
+    if (list[id]?.person === null)
+      dispatch(
+        chatApi.util.updateQueryData('thread', id, (held) => anonymise(held, state.session.accountId)),
+      );
+    // The list may be older than a first message, so only the chat itself can say that it is gone.
+    if (!list[id] && heldThread(state, id)?.messages.length)
+      void dispatch(thread.initiate(id, { subscribe: false, forceRefetch: true }));
+  }
 });
 
 onAction(partingChosen.match, ({ payload }, store) => {

@@ -8,6 +8,7 @@ import {
 } from '../../services/adapters/notifications';
 import { localPush } from '../../services/push';
 import { placeTimeLabel } from '../../utils/placeTime';
+import { isolated } from '../../utils/words';
 import { api } from '../api';
 import { writeQueued } from '../outbox/slice';
 import { onAction, onStreamEvent } from '../reactions';
@@ -44,6 +45,12 @@ onStreamEvent('message', ({ connectionId, senderId, senderName, body }, { getSta
   });
 });
 
+onStreamEvent('chatRead', ({ connectionId, readerId }, { getState }) => {
+  if (readerId === getState().session.accountId) void cancelNotification(chatNotification(connectionId));
+});
+
+onStreamEvent('messageDeleted', ({ connectionId }) => cancelNotification(chatNotification(connectionId)));
+
 onStreamEvent('connection', ({ id, person, unseen }) => {
   if (!unseen) return;
   localPush.emit({
@@ -61,8 +68,8 @@ onStreamEvent('meetup', ({ id, change, meetup }) => {
   localPush.emit({
     id: `invitation-${id}`,
     kind: 'notifyInvitations',
-    title: `${meetup.creator.displayName} invited you`,
-    body: `${meetup.title}, ${placeTimeLabel(meetup)}`,
+    title: `${isolated(meetup.creator.displayName)} invited you`,
+    body: `${isolated(meetup.title)}, ${placeTimeLabel(meetup)}`,
     target: { screen: 'Meetup', id },
   });
 });

@@ -10,7 +10,8 @@ test('acceptance 8: a listening post tops a connection’s Pulse, and a stranger
   await connect(ana, ben);
   await ok(ana.post('/posts', { kind: 'text', body: 'Ears still ringing.' }));
   const show = await addShow(ana, { artist: 'Little Simz' });
-  await ok(ana.put(`/shows/${show.id}/attendance`, { status: 'going' }));
+  const doomed = await addShow(ana, { artist: 'Portishead' });
+  for (const { id } of [show, doomed]) await ok(ana.put(`/shows/${id}/attendance`, { status: 'going' }));
   for (const { id } of (await ok(ben.get('/notices'))).items) await ok(ben.delete(`/notices/${id}`));
   const [a, b] = await Promise.all([phone(ana), phone(ben)]);
   for (const page of [a, b]) await openTab(page, 'Pulse');
@@ -46,6 +47,12 @@ test('acceptance 8: a listening post tops a connection’s Pulse, and a stranger
   await expect(field(a, 'Your post')).toHaveValue('x'.repeat(501));
   await field(a, 'Your post').fill('Who else?');
   await a.getByRole('checkbox', { name: 'Next show' }).click();
+  await a.getByRole('radio', { name: /Portishead/ }).click();
+  await ok(ana.patch(`/shows/${doomed.id}`, { cancelled: true }));
+  await expect(a.getByRole('radio', { name: /Portishead/ })).toBeHidden();
+  await button(a, 'Post').click();
+  await expect(a.getByRole('alert').filter({ hasText: 'Choose one of your upcoming' })).toBeVisible();
+  await expect(field(a, 'Your post')).toHaveValue('Who else?');
   await a.getByRole('radio', { name: /Little Simz/ }).click();
   await a.context().setOffline(true);
   await button(a, 'Post').click();
@@ -64,6 +71,8 @@ test('acceptance 8: a listening post tops a connection’s Pulse, and a stranger
   await button(b, 'Send Report').click();
   await expect(text(b, 'Report sent.')).toBeVisible();
 
+  await ok(ana.patch(`/shows/${show.id}`, { artist: 'Little Simz and Guests' }));
+  await expect(button(a, /^Next show: Little Simz and Guests/)).toBeVisible();
   await a.getByTestId('post').filter({ hasText: 'Ears still' }).getByLabel('Delete post').click();
   await checkScreen(a, 'post-delete');
   await button(a, 'Delete').click();

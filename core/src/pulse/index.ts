@@ -9,6 +9,7 @@ import { timestamp } from '../time';
 export const MAX_POST_LENGTH = 500;
 const MAX_TRACK_LENGTH = 200;
 export const POSTS_PER_PAGE = 30;
+export const NOT_YOUR_NEXT_SHOW = 'Choose one of your upcoming shows.';
 
 const postId = id.optional();
 const caption = paragraph({ max: MAX_POST_LENGTH }).nullish();
@@ -30,7 +31,7 @@ const ListeningPostInput = z.object({
 const NextShowPostInput = z.object({
   id: postId,
   kind: z.literal('next_show'),
-  showId: z.string({ error: 'Choose one of your upcoming shows.' }).pipe(id),
+  showId: z.string({ error: NOT_YOUR_NEXT_SHOW }).pipe(id),
   body: caption,
 });
 

@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { countCharacters, MAX_POST_LENGTH, PostInput, type PostKind, showPhase } from '@music-social/core';
+import {
+  countCharacters,
+  MAX_POST_LENGTH,
+  NOT_YOUR_NEXT_SHOW,
+  PostInput,
+  type PostKind,
+  showPhase,
+} from '@music-social/core';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useKnownShows } from '../../hooks/useKnownShows';
@@ -27,7 +34,7 @@ export function PostComposer({ onOpenMine }: { onOpenMine(): void }) {
       !show.cancelled &&
       showPhase(show, now) !== 'over',
   );
-  const { control, handleSubmit, reset, clearErrors } = useForm({
+  const { control, handleSubmit, reset, setError, clearErrors } = useForm({
     resolver: zodResolver(PostInput),
     defaultValues: { kind: 'text', body: '' },
   });
@@ -37,6 +44,8 @@ export function PostComposer({ onOpenMine }: { onOpenMine(): void }) {
 
   const post = handleSubmit((input) => {
     const show = plans.find(({ id }) => input.kind === 'next_show' && id === input.showId) ?? null;
+    // The chosen show may have left your plans since.
+    if (input.kind === 'next_show' && !show) return setError('showId', { message: NOT_YOUR_NEXT_SHOW });
     reset();
     void dispatch(postWrite.submit({ input, show })).then(({ state }) => {
       if (state === 'sent') toast('Posted to your connections.');

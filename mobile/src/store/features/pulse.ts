@@ -72,6 +72,9 @@ onStreamEvent('postDeleted', ({ id }, store) =>
 // A new connection brings their earlier posts.
 onStreamEvent('connection', (_connection, { dispatch }) => dispatch(refresh('pulse')));
 
+// A post names its show, which may have been changed or removed.
+onStreamEvent('show', (_show, { dispatch }) => dispatch(api.util.invalidateTags(['Pulse'])));
+
 onAction(connectionEnded.match, ({ payload }, store) =>
   changeFeed(
     store,

@@ -1,4 +1,4 @@
-import type { Post, PostInput } from '@music-social/core';
+import { NOT_YOUR_NEXT_SHOW, type Post, type PostInput } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { idInUse, invalidField } from '../../http/errors';
@@ -30,7 +30,7 @@ async function requirePlan(trx: Db, userId: string, showId: string, now: Date) {
     .where('over_at', '>', now)
     .forKeyShare('shows')
     .executeTakeFirst();
-  if (!plan) throw invalidField('showId', 'Choose one of your upcoming shows.');
+  if (!plan) throw invalidField('showId', NOT_YOUR_NEXT_SHOW);
 }
 
 /** Run in a transaction. A repeat gives the first post back, even once its show is over. */

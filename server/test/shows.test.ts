@@ -111,6 +111,15 @@ test('the adder may change anything while nobody else has plans', async () => {
   expect((await ok(ana.get(`/shows?city=${CITIES.newYork}`))).items).toMatchObject([{ id: show.id }]);
 });
 
+test('a show moved to a venue in another zone keeps the times that its form shows', async () => {
+  const show = await addShow(ana, { startsAt: '2031-04-01T21:00', endsAt: '2031-04-01T23:00' });
+  const koko = await addVenue(ana, { lat: 51.53, lng: -0.14, cityId: CITIES.london });
+  expect(await ok(ana.patch(`/shows/${show.id}`, { venuePlaceId: koko.id }))).toMatchObject({
+    startsAt: '2031-04-01T21:00:00+01:00',
+    endsAt: '2031-04-01T23:00:00+01:00',
+  });
+});
+
 test('those going hear of a correction and a cancellation', async () => {
   const { show, edit } = await sharedShow({ artist: 'sigur ros' });
   const stream = await openStream(ben);

@@ -3,6 +3,7 @@ import { type AttendanceStatus, HOUR, type ShowChanges, type ShowInput } from '@
 import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { forbidden, invalidField, notFound } from '../../http/errors';
+import { writePlaceTime } from '../../time/wallClock';
 import { lockMember } from '../connections/access';
 import { findDuplicates, lockVenue, sameSlot, type ShowColumns, showColumns } from './rules';
 import type { ShowTables } from './tables';
@@ -101,6 +102,12 @@ export const differs = <Columns extends object>(stored: Columns, wanted: Partial
     (column) => stored[column]?.valueOf() !== wanted[column]?.valueOf(),
   );
 
+/** A show that moves to another zone keeps its wall clock: 21:00 in Berlin becomes 21:00 in London. */
+function keptTimes({ starts_at, starts_local, ends_local }: StoredShow, zone: string) {
+  if (writePlaceTime(starts_at, zone) === starts_local) return { startsAt: starts_local, endsAt: ends_local };
+  return { startsAt: starts_local.slice(0, 19), endsAt: ends_local?.slice(0, 19) };
+}
+
 /** Resolves to the members who should hear of the change. */
 export async function editShow(
   trx: Db,
@@ -118,9 +125,9 @@ export async function editShow(
   if (changes.startsAt) await lockAttendees(trx, [showId]);
   // This lock also holds back new plans, so nobody joins between the check and the change.
   const stored = await show.forUpdate().executeTakeFirstOrThrow();
-  const { artist, starts_local: startsAt, ends_local: endsAt, stage } = stored;
+  const { artist, stage } = stored;
   const wanted = {
-    ...showColumns({ artist, startsAt, endsAt, stage, ...changes, venuePlaceId }, zone),
+    ...showColumns({ artist, stage, ...keptTimes(stored, zone), ...changes, venuePlaceId }, zone),
     cancelled: changes.cancelled ?? stored.cancelled,
   };
   if (!differs(stored, wanted)) return { audience: [] };

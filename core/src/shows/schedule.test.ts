@@ -5,7 +5,7 @@ import {
   nightOf,
   nightSpan,
   showPhase,
-  showsOverlap,
+  showsClash,
   venueClock,
   venueNow,
 } from './schedule';
@@ -33,6 +33,20 @@ test('a show runs from its start to its end, and then asks whether you went', ()
   const moments = ['00:59', '01:00', '02:00'].map((time) => Date.parse(`2027-03-06T${time}-05:00`));
   expect(moments.map((now) => showPhase(show, now))).toEqual(['upcoming', 'running', 'over']);
   expect(moments.map((now) => awaitsAttendance(show, now))).toEqual([false, false, true]);
-  expect(showsOverlap(show, { startsAt: show.endsAt, endsAt: null })).toBe(false);
-  expect(showsOverlap(show, lateSet)).toBe(true);
+});
+
+test('sets that overlap clash with each other, but not with their festival', () => {
+  const at = (venuePlaceId, stage, start, end?) => ({
+    venuePlaceId,
+    stage,
+    startsAt: `2027-07-${start}:00+02:00`,
+    endsAt: end ? `2027-07-${end}:00+02:00` : null,
+  });
+  const set = at('field', 'Main', '03T20:00', '03T21:00');
+  const festival = at('field', null, '02T12:00', '04T23:00');
+  expect(showsClash(set, at('field', 'Tent', '03T20:59'))).toBe(true);
+  expect(showsClash(set, at('field', 'Tent', '03T21:00'))).toBe(false);
+  expect(showsClash(set, at('field', 'Tent', '03T14:00', '03T23:00'))).toBe(true);
+  expect([showsClash(set, festival), showsClash(festival, set)]).toEqual([false, false]);
+  expect(showsClash(festival, at('club', null, '03T20:00'))).toBe(true);
 });

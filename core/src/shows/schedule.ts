@@ -18,8 +18,16 @@ export function showPhase(show: Timed, now: number): ShowPhase {
   return now < showOverAt(show) ? 'running' : 'over';
 }
 
-export const showsOverlap = (a: Timed, b: Timed): boolean =>
-  Date.parse(a.startsAt) < showOverAt(b) && Date.parse(b.startsAt) < showOverAt(a);
+type Placed = Timed & Pick<Show, 'venuePlaceId' | 'stage'>;
+
+const isWholeFestival = (show: Placed) =>
+  !show.stage && showOverAt(show) - Date.parse(show.startsAt) > DEFAULT_SHOW_LENGTH;
+
+/** Whether you would have to choose between them. A festival does not clash with its own sets. */
+export const showsClash = (a: Placed, b: Placed): boolean =>
+  Date.parse(a.startsAt) < showOverAt(b) &&
+  Date.parse(b.startsAt) < showOverAt(a) &&
+  (a.venuePlaceId !== b.venuePlaceId || isWholeFestival(a) === isWholeFestival(b));
 
 /** Whether to ask "Did you go?". */
 export const awaitsAttendance = (show: Timed & Pick<Show, 'myStatus' | 'cancelled'>, now: number): boolean =>
@@ -30,6 +38,9 @@ export const venueDate = (time: string): string => time.slice(0, 10);
 
 /** `21:00` */
 export const venueClock = (time: string): string => time.slice(11, 16);
+
+/** Without one, a time is on its place's wall clock. */
+export const hasOffset = (time: string): boolean => /(Z|[+-]\d\d:\d\d)$/.test(time);
 
 /** Minutes east of UTC. */
 export function venueOffset(time: string): number {
@@ -49,6 +60,11 @@ export const shiftDate = (date: string, days: number): string => dateAt(Date.par
 
 /** The date of the night that a time belongs to: Friday's, for 01:00 on Saturday. */
 export const nightOf = (time: string): string => dateAt(onWallClock(time) - NIGHT_ENDS_AT_HOUR * HOUR);
+
+/** Whether an end is clear from its clock alone, with no date. */
+export const endsSameNight = (startsAt: string, endsAt: string): boolean =>
+  [venueDate(endsAt), nightOf(endsAt)].includes(venueDate(startsAt)) &&
+  Date.parse(endsAt) - Date.parse(startsAt) < DAY;
 
 /** The wall-clock span of tonight, or of the nights from Friday to Sunday. Its end is exclusive. */
 export function nightSpan(when: 'tonight' | 'weekend', wallClock: string): { from: string; until: string } {

@@ -41,7 +41,6 @@ export const ShowDetail = Show.extend({
   address: z.string().nullable(),
   connectionsGoing: z.array(Person),
   canEdit: z.boolean().describe('You added this show'),
-  overlaps: z.array(ShowSummary).describe('Your other Going shows at the same time'),
 });
 export type ShowDetail = z.infer<typeof ShowDetail>;
 

@@ -15,6 +15,10 @@ export function StateBadge({ show, now }: { show: Show; now: number }) {
   );
 }
 
+/** Meeting someone there marks a show attended while it is still on, which reads as Going. */
+export const planOf = (show: Show, now: number) =>
+  show.myStatus === 'attended' && showPhase(show, now) !== 'over' ? 'going' : show.myStatus;
+
 export function PlanBadge({ status }: { status: Show['myStatus'] }) {
   if (!status) return null;
   return status === 'interested' ? (

@@ -7,7 +7,7 @@ import { dayLabel, hoursLabel, placeTimeLabel, zoneLabel } from '../../utils/pla
 import { dotted } from '../../utils/words';
 import { AvatarStack, Card, Inline, Text } from '../ui';
 import { ShowThumb } from './ShowArt';
-import { PlanBadge, stateOf } from './ShowBadges';
+import { PlanBadge, planOf, stateOf } from './ShowBadges';
 
 export const goingLabel = (show: Show, now: number) =>
   `${show.goingCount.toLocaleString('en')} ${showPhase(show, now) === 'over' ? 'went' : 'going'}`;
@@ -37,8 +37,7 @@ export function ShowCard({ show: listed, now, underDate, onPress }: ShowCardProp
   const count = show.goingCount > 0 && goingLabel(show, now);
   const crowd = dotted(facesLabel(show), count);
   const state = stateOf(show, now);
-  // Meeting someone there marks a show attended while it is still on.
-  const status = show.myStatus === 'attended' && showPhase(show, now) !== 'over' ? 'going' : show.myStatus;
+  const status = planOf(show, now);
   const plan = status && STATUS_TITLES[status];
   const label = [show.artist, where, placeTimeLabel(show), state, crowd, plan && `You: ${plan}`];
   return (

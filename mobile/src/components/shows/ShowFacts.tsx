@@ -1,4 +1,4 @@
-import { type Show, showPhase, showsOverlap } from '@music-social/core';
+import { type Show, showPhase, showsClash } from '@music-social/core';
 import { StyleSheet, View } from 'react-native';
 import { useKnownShows } from '../../hooks/useKnownShows';
 import { radius } from '../../theme';
@@ -6,7 +6,7 @@ import { dayLabel, hoursLabel, zoneLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
 import { Card, Column, Icon, type IconName, Inline, Text } from '../ui';
 import { ShowArt } from './ShowArt';
-import { StateBadge } from './ShowBadges';
+import { planOf, StateBadge } from './ShowBadges';
 import { goingLabel } from './ShowCard';
 
 function Fact({ icon, title, detail }: { icon: IconName; title: string; detail?: string | null }) {
@@ -49,11 +49,11 @@ export function ShowFacts({ show, address, now }: { show: Show; address?: string
 /** Worked out from the plans on the phone, so it shows at once and with no signal. */
 export function OverlapWarning({ show, now, onOpen }: { show: Show; now: number; onOpen(id: string): void }) {
   const isPlanned = (one: Show) =>
-    one.myStatus === 'going' && !one.cancelled && showPhase(one, now) !== 'over';
+    planOf(one, now) === 'going' && !one.cancelled && showPhase(one, now) !== 'over';
   const known = useKnownShows();
   if (!isPlanned(show)) return null;
   return known
-    .filter((other) => other.id !== show.id && isPlanned(other) && showsOverlap(show, other))
+    .filter((other) => other.id !== show.id && isPlanned(other) && showsClash(show, other))
     .map((other) => {
       const warning = `Overlaps with ${other.artist}`;
       const detail = `You're also going at ${hoursLabel(other)}, ${dotted(other.venueName, other.stage)}.`;

@@ -27,16 +27,7 @@ const selectDetail = prepared<
   'show-detail',
   /* sql */ `
   select ${showJson} as show, json_build_object('address', v.address, 'connectionsGoing', ${connectionsGoing('all')},
-    'canEdit', s.created_by is not distinct from $1,
-    'overlaps', (
-      select coalesce(json_agg(json_build_object('id', other.id, 'artist', other.artist, 'venueName', place.name,
-        'startsAt', other.starts_local) order by other.starts_at, other.id), '[]')
-      from attendance mine
-      join shows other on other.id = mine.show_id
-      join venues place on place.id = other.venue_id
-      where mine.user_id = $1 and mine.status = 'going' and other.id <> s.id
-        and not other.cancelled and not s.cancelled
-        and other.starts_at < s.over_at and s.starts_at < other.over_at)) as more
+    'canEdit', s.created_by is not distinct from $1) as more
   from shows s join venues v on v.id = s.venue_id where s.id = $2`,
 );
 

@@ -79,6 +79,7 @@ test('tonight and the weekend include their small hours', async () => {
   }
   server.clock.set('2031-09-08T01:00+02:00');
   expect(await listed('when=weekend')).toEqual(['Sunday late']);
+  expect(await listed(`venue=${club.id}&night=2031-09-05`)).toEqual(['Friday', 'Friday late']);
 });
 
 test('the two Portlands have separate lists', async () => {
@@ -195,6 +196,8 @@ test('venues of one name are told apart by address, and page in order', async ()
   const places = (await everyPage(`/places?city=${CITIES.newYork}&q=white+hart`)).flat();
   expect(new Set(places.map(({ address }) => address)).size).toBe(32);
   expect(places[0].name).toBe('White Hart Lane');
+  const fromTheNorth = (await everyPage('/places?q=white+hart&lat=41&lng=-74')).flat();
+  expect(fromTheNorth.map(({ address }) => parseInt(address, 10))).toEqual([...places.keys()].reverse());
   const nearby = await ok(sam.get('/places/nearby?lat=40.751&lng=-74&meters=600'));
   expect(nearby.items.map(({ address }) => address)).toEqual(['10 High St', '11 High St']);
 });

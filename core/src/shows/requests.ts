@@ -5,8 +5,11 @@ import { latitude, longitude } from '../geo';
 import { id, pageQuery } from '../http';
 import { line, searchText } from '../text';
 import { placeTime } from '../time';
+import { hasOffset } from './schedule';
 import { AttendanceStatus } from './schemas';
 
+/** A city's shows are those this close to its centre, and those at venues that were added for it. */
+export const CITY_RADIUS_METERS = 40_000;
 export const MAX_SHOW_DAYS = 60;
 export const END_BEFORE_START = 'The end must be after the start.';
 
@@ -34,10 +37,8 @@ const ShowFields = z.object({
 });
 
 // Times with an offset are compared by the server, which knows the venue's zone.
-const isWallClock = (time: string) => !/(Z|[+-]\d\d:\d\d)$/.test(time);
-
 export const ShowInput = ShowFields.refine(
-  ({ startsAt, endsAt }) => !endsAt || !isWallClock(startsAt) || !isWallClock(endsAt) || endsAt > startsAt,
+  ({ startsAt, endsAt }) => !endsAt || hasOffset(startsAt) || hasOffset(endsAt) || endsAt > startsAt,
   { path: ['endsAt'], error: END_BEFORE_START },
 );
 export type ShowInput = z.infer<typeof ShowInput>;
@@ -60,6 +61,7 @@ export const ShowsQuery = pageQuery
     venue: id.optional(),
     from: date.optional().describe('A date at the venue. Without it: running and upcoming shows'),
     to: date.optional().describe('A date at the venue, inclusive'),
+    night: date.optional().describe('From 06:00 on that date at the venue to 06:00 on the next'),
     when: z.enum(['tonight', 'weekend']).optional(),
     q: searchText.optional().describe("Part of the artist's or the venue's name"),
     mine: flag.describe('Only your plans'),
@@ -69,10 +71,15 @@ export const ShowsQuery = pageQuery
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: END_BEFORE_START });
 export type ShowsQuery = z.infer<typeof ShowsQuery>;
 
-export const PlacesQuery = pageQuery.extend({ q: searchText.optional(), city: cityId.optional() });
-export type PlacesQuery = z.infer<typeof PlacesQuery>;
-
 const numeric = (schema: z.ZodNumber) => z.string().trim().min(1).transform(Number).pipe(schema);
+
+export const PlacesQuery = pageQuery.extend({
+  q: searchText.optional(),
+  city: cityId.optional(),
+  lat: numeric(latitude).optional().describe('With `lng`: nearest to that point first'),
+  lng: numeric(longitude).optional(),
+});
+export type PlacesQuery = z.infer<typeof PlacesQuery>;
 
 export const NearbyQuery = z.object({
   lat: numeric(latitude),

@@ -2,7 +2,7 @@ import type { Place, Point } from '@music-social/core';
 import { distanceMeters } from '@music-social/core';
 import { View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
-import { spotsApi } from '../../store/features/spots';
+import { around, spotsApi } from '../../store/features/spots';
 import { coordinatesLabel, readCoordinates, wayLabel } from '../../utils/bearings';
 import { EmptyState, Icon, Loaded, Row } from '../ui';
 
@@ -33,7 +33,10 @@ export function VenueRows({ venues, from, onChoose }: VenueRowsProps & { venues:
 /** Our own venues by name, or the coordinates that were pasted. */
 export function VenueResults({ search, ...rows }: VenueRowsProps & { search: string }) {
   const pasted = readCoordinates(search);
-  const query = spotsApi.useVenuesNamedQuery({ q: useDebounced(search) }, { skip: Boolean(pasted) });
+  const query = spotsApi.useVenuesNamedQuery(
+    { q: useDebounced(search), near: around(rows.from).q },
+    { skip: Boolean(pasted) },
+  );
   if (pasted) {
     return (
       <Row

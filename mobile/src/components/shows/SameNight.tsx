@@ -1,6 +1,7 @@
-import { nightOf, shiftDate, type Show } from '@music-social/core';
+import type { Show } from '@music-social/core';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { itemsOf } from '../../store/api';
 import { selectUnsentPlans, withUnsentPlan } from '../../store/features/plans';
 import { showsApi } from '../../store/features/shows';
@@ -8,7 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { placeTimeLabel } from '../../utils/placeTime';
 import { dotted } from '../../utils/words';
 import { Button, Row, Section } from '../ui';
-import { PlanBadge } from './ShowBadges';
+import { PlanBadge, planOf } from './ShowBadges';
 
 const AT_FIRST = 4;
 const STEP = 30;
@@ -24,20 +25,16 @@ interface SameNightProps {
 
 /** A venue's shows from one morning to the next. Nothing when there are none. */
 export function SameNight({ title, venueId, night, exceptId, onOpen }: SameNightProps) {
+  const now = useNow();
   const [limit, setLimit] = useState(AT_FIRST);
-  const query = showsApi.useShowsInfiniteQuery({ venue: venueId, from: night, to: shiftDate(night, 1) });
+  const query = showsApi.useShowsInfiniteQuery({ venue: venueId, night });
   const unsent = useAppSelector(selectUnsentPlans);
-  const loaded = itemsOf(query.currentData);
-  const begun = loaded.filter(({ startsAt }) => nightOf(startsAt) <= night);
-  const shows = begun.filter(
-    ({ id, startsAt, endsAt }) => id !== exceptId && nightOf(endsAt ?? startsAt) >= night,
-  );
-  const moreOnServer = query.hasNextPage && begun.length === loaded.length;
-  if (!shows.length && !moreOnServer) return null;
+  const shows = itemsOf(query.currentData).filter(({ id }) => id !== exceptId);
+  if (!shows.length) return null;
 
   function showMore() {
     setLimit(limit + STEP);
-    if (moreOnServer) void query.fetchNextPage();
+    if (query.hasNextPage) void query.fetchNextPage();
   }
 
   return (
@@ -50,14 +47,14 @@ export function SameNight({ title, venueId, night, exceptId, onOpen }: SameNight
             details={[dotted(placeTimeLabel(show), show.stage, show.cancelled && 'Cancelled')]}
             trailing={
               <View>
-                <PlanBadge status={withUnsentPlan(show, unsent).myStatus} />
+                <PlanBadge status={planOf(withUnsentPlan(show, unsent), now)} />
               </View>
             }
             onPress={() => onOpen(show)}
           />
         ))}
       </View>
-      {(shows.length > limit || moreOnServer) && (
+      {(shows.length > limit || query.hasNextPage) && (
         <Button title="More Sets" look="bare" busy={query.isFetchingNextPage} onPress={showMore} />
       )}
     </Section>

@@ -17,7 +17,9 @@ export const spotsApi = api.injectEndpoints({
     venuesAround: build.query<Page<Place>, { q: string }>({
       query: ({ q }) => ({ url: '/places/nearby', params: { ...pointParams(q), meters: 5000 } }),
     }),
-    venuesNamed: build.query<Page<Place>, { q: string }>({ query: (params) => ({ url: '/places', params }) }),
+    venuesNamed: build.query<Page<Place>, { q: string; near: string }>({
+      query: ({ q, near }) => ({ url: '/places', params: { q, ...pointParams(near) } }),
+    }),
     spotClock: build.query<SpotClock, { q: string }>({
       query: ({ q }) => ({ url: '/time-zone', params: pointParams(q) }),
     }),

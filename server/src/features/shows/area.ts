@@ -2,9 +2,6 @@ import { type City, EARTH_RADIUS_METERS, type Point } from '@music-social/core';
 import { invalidField } from '../../http/errors';
 import { findCity } from '../cities/gazetteer';
 
-/** A city's shows are those this close to its centre, and those at venues that were added for it. */
-export const CITY_RADIUS_METERS = 40_000;
-
 export function requireCity(id: string, field: string): City {
   const city = findCity(id);
   if (!city) throw invalidField(field, 'Choose a city from the list.');

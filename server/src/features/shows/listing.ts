@@ -1,6 +1,7 @@
 /** GET /shows: one statement for each kind of list, all taking the same values. */
 import {
   type City,
+  CITY_RADIUS_METERS,
   foldName,
   HOUR,
   MAX_SHOW_DAYS,
@@ -12,7 +13,7 @@ import type pg from 'pg';
 import { prepared } from '../../db/prepared';
 import { readCursor, timeAndId, writeCursor } from '../../http/paging';
 import { writePlaceTime } from '../../time/wallClock';
-import { cellsAround, CITY_RADIUS_METERS } from './area';
+import { cellsAround } from './area';
 import { showText } from './showJson';
 
 const SHOWS_PER_PAGE = 30;
@@ -118,14 +119,16 @@ export function listingValues(
   const span = query.when && nightSpan(query.when, wallNow);
   // A show that began last night and is still running is on tonight, so only a span ahead has a lower bound.
   const spanFrom = span && span.from > wallNow ? span.from : '';
-  const wallFrom = [query.from ? `${query.from}T00:00:00` : '1900-01-01T00:00:00', spanFrom].sort()[1] ?? '';
+  const night = query.night ? nightSpan('tonight', `${query.night}T12:00`) : undefined;
+  const [, , wallFrom = ''] = [`${query.from ?? '1900-01-01'}T00:00:00`, spanFrom, night?.from ?? ''].sort();
   const [wallUntil = ''] = [
     `${query.to ? shiftDate(query.to, 1) : '2101-01-01'}T00:00:00`,
     span?.until,
+    night?.until,
   ].sort();
   const earliest = Date.parse(`${wallFrom}Z`) - WIDEST_OFFSET;
   const latest = Date.parse(`${wallUntil}Z`) + WIDEST_OFFSET;
-  const includesOver = (query.from ?? query.past) && !span;
+  const includesOver = (query.from ?? night ?? query.past) && !span;
   const start = query.past ? '2101-01-01T00:00:00Z' : '1901-01-01T00:00:00Z';
   const [cursorTime, cursorId] = readCursor(query.cursor, timeAndId) ?? [start, FIRST_ID];
   return [

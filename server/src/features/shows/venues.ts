@@ -1,5 +1,6 @@
 import {
   type City,
+  CITY_RADIUS_METERS,
   foldName,
   id,
   type NearbyQuery,
@@ -13,7 +14,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { readCursor, toPage } from '../../http/paging';
 import { zoneAt } from '../../time/wallClock';
-import { cellsAround, CITY_RADIUS_METERS, requireCity } from './area';
+import { cellsAround, requireCity } from './area';
 
 const SAME_VENUE_METERS = 200;
 const PLACES_PER_PAGE = 30;
@@ -63,13 +64,19 @@ export async function addVenue(
   return { place, added: true };
 }
 
-/** By name, with names that begin with the search first. The cursor names a venue, since names can be long. */
+/**
+ * Nearest first when a point is given. Otherwise by name, with names that begin with the search first.
+ * The cursor names a venue, since names can be long.
+ */
 export async function searchPlaces(
   db: Db,
-  { q = '', city: cityId, cursor }: PlacesQuery,
+  { q = '', city: cityId, lat, lng, cursor }: PlacesQuery,
 ): Promise<Page<Place>> {
   const key = foldName(q);
-  const sortKey = sql`not starts_with(name_key, ${key}), name_key, id`;
+  const sortKey =
+    lat !== undefined && lng !== undefined
+      ? sql`${metersFrom({ lat, lng })}, id`
+      : sql`not starts_with(name_key, ${key}), name_key, id`;
   const [after] = readCursor(cursor, z.tuple([id])) ?? [];
   let places = selectPlaces(db).where(sql<boolean>`strpos(name_key, ${key}) > 0`);
   if (cityId) places = places.where(inCity(requireCity(cityId, 'city')));

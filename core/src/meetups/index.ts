@@ -1,2 +1,3 @@
+export * from './directions';
 export * from './form';
 export * from './schemas';

@@ -1,5 +1,5 @@
 /** Labels for times that belong to a place. They read the time's own wall clock, never the phone's. */
-import { HOUR, nightOf, venueClock, venueDate, venueOffset } from '@music-social/core';
+import { endsSameNight, venueClock, venueDate, venueOffset } from '@music-social/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { dotted } from './words';
@@ -33,8 +33,7 @@ export const zoneName = (timeZone: string) => `${timeZone.replace(/.*\//, '').re
 /** `21:00`, `21:00–01:00`, or `14:00 to Sun 31 Oct, 23:00` when the end is on a later day. */
 export function hoursLabel({ startsAt, endsAt }: PlaceSpan): string {
   if (!endsAt) return venueClock(startsAt);
-  const sameNight = [venueDate(endsAt), nightOf(endsAt)].includes(venueDate(startsAt));
-  return sameNight && Date.parse(endsAt) - Date.parse(startsAt) < 24 * HOUR
+  return endsSameNight(startsAt, endsAt)
     ? `${venueClock(startsAt)}–${venueClock(endsAt)}`
     : `${venueClock(startsAt)} to ${dayLabel(endsAt)}, ${venueClock(endsAt)}`;
 }

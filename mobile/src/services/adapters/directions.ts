@@ -1,4 +1,4 @@
-import type { Point } from '@music-social/core';
+import { directionsUrl, type Point } from '@music-social/core';
 import { Platform } from 'react-native';
 import { openOutside } from './outsideLinks';
 
@@ -9,7 +9,7 @@ export function openDirections({ lat, lng }: Point, label: string): void {
   const url = Platform.select({
     ios: `https://maps.apple.com/?ll=${lat},${lng}&q=${name}`,
     android: `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
-    default: `https://www.openstreetmap.org/directions?to=${lat},${lng}`,
+    default: directionsUrl({ lat, lng }),
   });
   openOutside(url, 'This phone has no maps app to give directions.');
 }

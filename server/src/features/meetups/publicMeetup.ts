@@ -1,8 +1,9 @@
 /** What anyone with the link may know. Guests are never read here, so no public output can name one. */
-import { DAY } from '@music-social/core';
+import { endsSameNight } from '@music-social/core';
 import { DateTime } from 'luxon';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../http/errors';
+import { writePlaceTime } from '../../time/wallClock';
 import { isSlug } from './links';
 
 const deadLink = () =>
@@ -28,11 +29,11 @@ export function describeTime({ starts_at, ends_at, time_zone }: PublicMeetup) {
   const local = (moment: Date) => DateTime.fromJSDate(moment, { zone: time_zone }).setLocale('en-US');
   const start = local(starts_at);
   const end = local(ends_at);
-  const endsWithinADay = ends_at.getTime() - starts_at.getTime() < DAY;
+  const sameNight = endsSameNight(writePlaceTime(starts_at, time_zone), writePlaceTime(ends_at, time_zone));
   return {
     start: start.toFormat('ccc d LLL, HH:mm'),
     date: start.toFormat('cccc d LLLL yyyy'),
-    hours: `${start.toFormat('HH:mm')} – ${end.toFormat(endsWithinADay ? 'HH:mm' : 'ccc d LLL, HH:mm')}`,
+    hours: `${start.toFormat('HH:mm')} – ${end.toFormat(sameNight ? 'HH:mm' : 'ccc d LLL, HH:mm')}`,
     zone: start.toFormat('ZZZZZ'),
   };
 }

@@ -1,5 +1,5 @@
 /** The share link: its page, its calendar file and its preview card. */
-import { APP_SCHEME } from '@music-social/core';
+import { APP_SCHEME, directionsUrl } from '@music-social/core';
 import { calendarFile } from '@music-social/core/calendarFile';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -44,6 +44,7 @@ export const publicMeetupRoutes: Routes = (app, { db, config: { publicUrl } }) =
         meetup,
         time,
         cancelled,
+        directionsUrl: directionsUrl(meetup),
         appUrl: `${APP_SCHEME}://m/${slug}`,
         calendarUrl: calendarUrl(publicUrl, slug),
       });

@@ -1,0 +1,5 @@
+import type { Point } from '../geo';
+
+/** For a browser, where there may be no maps app to hand the spot to. */
+export const directionsUrl = ({ lat, lng }: Point): string =>
+  `https://www.openstreetmap.org/directions?to=${lat},${lng}`;

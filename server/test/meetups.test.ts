@@ -144,6 +144,28 @@ test('a meetup that has begun can move, but its start cannot move further into t
   expect((await host.put(`/meetups/${id}`, { ...MEETUP, startsAt: '2041-07-05T21:10' })).status).toBe(400);
 });
 
+test('a meetup can be planned and edited in the hour that a clock change repeats', async () => {
+  const times = { startsAt: '2041-10-27T02:30', endsAt: '2041-10-27T02:50' };
+  const second = { startsAt: '2041-10-27T02:30:00+01:00', endsAt: '2041-10-27T02:50:00+01:00' };
+  expect((await planMeetup(host, [], times)).startsAt).toBe('2041-10-27T02:30:00+02:00');
+  const { id } = await planMeetup(host, [], second);
+  expect(await ok(host.put(`/meetups/${id}`, { ...MEETUP, ...times, title: 'Renamed' }))).toMatchObject(
+    second,
+  );
+  server.clock.set('2041-10-27T02:10+01:00');
+  expect(await planMeetup(host, [], times)).toMatchObject(second);
+});
+
+test("guests can see that the meetup's show is cancelled", async () => {
+  const show = await addShow(host);
+  const meetup = await planMeetup(host, [ana], { showId: show.id });
+  await ok(host.patch(`/shows/${show.id}`, { cancelled: true }));
+  expect([meetup, await ok(ana.get(`/meetups/${meetup.id}`))]).toMatchObject([
+    { show: { cancelled: false } },
+    { show: { cancelled: true } },
+  ]);
+});
+
 test('inviting more keeps answers, and uninviting replaces the link', async () => {
   const meetup = await planMeetup(host, [ana]);
   const path = `/meetups/${meetup.id}`;

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { latitude, longitude } from '../geo';
 import { id } from '../http';
+import { hasOffset } from '../shows';
 import { line } from '../text';
 import { MINUTE, placeTime } from '../time';
 
@@ -15,8 +16,6 @@ export const MEETUP_PROBLEMS = {
   notAConnection: 'You can only invite your connections.',
   tooManyInvitees: `Invite at most ${MAX_INVITEES} people.`,
 };
-
-const hasOffset = (time: string) => /(Z|[+-]\d\d:\d\d)$/.test(time);
 
 const momentOf = (time: string, offsetMinutes = 0) =>
   hasOffset(time) ? Date.parse(time) : Date.parse(`${time}Z`) - offsetMinutes * MINUTE;

@@ -22,7 +22,7 @@ export const Meetup = z.object({
   startsAt: timestamp,
   endsAt: timestamp,
   showId: z.string().nullable(),
-  show: ShowSummary.nullable(),
+  show: ShowSummary.extend({ cancelled: z.boolean() }).nullable(),
   status: z.enum(['active', 'cancelled']),
   revision: z.number().describe('Rises with each edit, cancellation and replaced link'),
   shareUrl: z.string(),

@@ -79,6 +79,11 @@ export function MeetupScreen({ id, onEdit, onOpenShow, onBack }: MeetupScreenPro
                   <Text>{`${hosting ? 'You' : meetup.creator.displayName} called this meetup off. If it's in your calendar, remove it there.`}</Text>
                 </Card>
               )}
+              {open && show?.cancelled && (
+                <Card tone="dangerTint">
+                  <Text>{`${show.artist} is cancelled, but this meetup is still on.`}</Text>
+                </Card>
+              )}
               {open && meetup.blockedPersonInvited && (
                 <Card tone="dangerTint">
                   <Text>

@@ -1,29 +1,22 @@
 /** Creating, editing and cancelling. Each is safe to repeat. */
-import { MEETUP_PROBLEMS, type MeetupDetails, type MeetupInput, startsInPast } from '@music-social/core';
+import type { MeetupDetails, MeetupInput } from '@music-social/core';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../db/database';
 import { inTransaction } from '../../db/statements';
 import { idInUse, invalidField } from '../../http/errors';
 import type { Services } from '../../services';
-import { readPlaceTime, zoneAt } from '../../time/wallClock';
+import { zoneAt } from '../../time/wallClock';
 import { lockAsCreator, readAsMember, requireActive } from './access';
 import { announce } from './announce';
 import { addGuests, holdConnections, notAConnection } from './invitations';
 import { newSlug } from './links';
 import { findMeetup, type WholeMeetup } from './queries';
+import { checkedTimes } from './times';
 
 async function checkedColumns(trx: Db, details: MeetupDetails, now: Date, saved?: WholeMeetup) {
   const zone = zoneAt(details);
-  const start = readPlaceTime(details.startsAt, zone, 'startsAt');
-  const end = readPlaceTime(details.endsAt, zone, 'endsAt');
-  // A meetup that has begun can still move to another spot.
-  const keepsStart = start.getTime() === saved?.starts_at.getTime();
-  if (!keepsStart && startsInPast(start.getTime(), now.getTime())) {
-    throw invalidField('startsAt', MEETUP_PROBLEMS.startInPast);
-  }
-  if (end <= start) throw invalidField('endsAt', MEETUP_PROBLEMS.endNotAfterStart);
-
+  const times = checkedTimes(details, zone, now, saved);
   const { showId = saved?.show_id ?? null } = details;
   if (showId) {
     const show = await trx
@@ -40,8 +33,7 @@ async function checkedColumns(trx: Db, details: MeetupDetails, now: Date, saved?
     lng: details.lng,
     place_label: details.placeLabel,
     time_zone: zone,
-    starts_at: start,
-    ends_at: end,
+    ...times,
     show_id: showId,
   };
 }

@@ -1,5 +1,5 @@
 /** Reads meetups whole. `seenBy` cuts one down to what a member may see. */
-import type { Meetup, MeetupInvite, MeetupsQuery, Page, Person, ShowSummary } from '@music-social/core';
+import type { Meetup, MeetupInvite, MeetupsQuery, Page, Person } from '@music-social/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../db/database';
@@ -23,8 +23,9 @@ const guests = sql<Guest[]>`(
   )) order by u.name_key, u.id), '[]')
   from meetup_invites i join users u on u.id = i.user_id where i.meetup_id = m.id)`;
 
-const show = sql<ShowSummary | null>`(
-  select json_build_object('id', s.id, 'artist', s.artist, 'venueName', v.name, 'startsAt', s.starts_local)
+const show = sql<Meetup['show']>`(
+  select json_build_object('id', s.id, 'artist', s.artist, 'venueName', v.name, 'startsAt', s.starts_local,
+    'cancelled', s.cancelled)
   from shows s join venues v on v.id = s.venue_id where s.id = m.show_id)`;
 
 const creator = sql<Person>`(select person_json(u) from users u where u.id = m.creator_id)`;

@@ -37,7 +37,8 @@ export const showsApi = api.injectEndpoints({
       providesTags: ['Shows', 'Plans', 'Connections'],
     }),
     attendees: build.infiniteQuery<Page<Attendee>, string, string | null>({
-      infiniteQueryOptions: PAGED,
+      // A refresh goes back to one page: a crowd that was scrolled through would take hundreds of requests.
+      infiniteQueryOptions: { ...PAGED, refetchCachedPages: false },
       query: ({ queryArg: id, pageParam }) => page(`/shows/${id}/attendees`, pageParam, { strangers: true }),
       providesTags: ['Shows', 'Connections', 'Blocks'],
     }),
@@ -57,13 +58,13 @@ export const showsApi = api.injectEndpoints({
     }),
     changeShow: build.mutation<ShowDetail, ShowChanges & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/shows/${id}`, data }),
-      invalidatesTags: (changed) => (changed ? ['Shows', 'Journal'] : []),
+      invalidatesTags: (changed) => (changed ? ['Shows', 'Journal', 'Meetups'] : []),
     }),
   }),
 });
 
 onStreamEvent('show', ({ id, artist, cancelled }, { dispatch, getState }) => {
-  dispatch(api.util.invalidateTags(['Shows', 'Journal']));
+  dispatch(api.util.invalidateTags(['Shows', 'Journal', 'Meetups']));
   if (showsApi.endpoints.show.select(id)(getState()).data?.canEdit) return;
   toast(cancelled ? `${artist} is cancelled.` : `The details of ${artist} changed.`, 'warning');
 });

@@ -20,6 +20,7 @@ import { SameNight } from '../components/shows/SameNight';
 import { VenueField } from '../components/shows/VenueField';
 import { Button, ErrorText, FormField, Loaded, Screen, showRefusal } from '../components/ui';
 import { LeaveGuard } from '../components/LeaveGuard';
+import { useEndDating } from '../hooks/useEndDating';
 import { useNow } from '../hooks/useNow';
 import { buzz } from '../services/adapters/haptics';
 import { toast } from '../services/toasts';
@@ -55,7 +56,8 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
   const [initial] = useState(() => valuesOf(editing));
   const form = useForm({ resolver: zodResolver(ShowInput), defaultValues: initial });
   const { errors, isDirty, isSubmitting } = form.formState;
-  const startsAt = useWatch({ control: form.control, name: 'startsAt' });
+  const [startsAt, endsAt] = useWatch({ control: form.control, name: ['startsAt', 'endsAt'] });
+  const dating = useEndDating(startsAt, endsAt ?? '');
   const [venue, setVenue] = useState<Place | undefined>(
     editing && { ...editing, id: editing.venuePlaceId, name: editing.venueName },
   );
@@ -142,7 +144,10 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
             hint={venue && `On the venue's clock: ${zoneName(venue.timeZone)}.`}
             value={field.value}
             error={fieldState.error?.message}
-            onChange={field.onChange}
+            onChange={(start) => {
+              form.setValue('endsAt', dating.startChanged(start) || null);
+              field.onChange(start);
+            }}
           />
         )}
       />
@@ -165,7 +170,7 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
               hint="Optional. A festival can span days."
               value={field.value}
               error={fieldState.error?.message}
-              onChange={(value) => field.onChange(value || null)}
+              onChange={(value) => field.onChange(dating.endChanged(value) || null)}
             />
             {field.value ? (
               <Button title="Remove End" look="bare" size="small" onPress={() => field.onChange(null)} />

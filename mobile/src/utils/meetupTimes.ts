@@ -7,7 +7,6 @@ import {
   placeTime,
   shiftDate,
   type Show,
-  venueClock,
   venueDate,
   venueNow,
 } from '@music-social/core';
@@ -43,10 +42,12 @@ export const meetupAt = ({ id, lat, lng, venueName, startsAt }: Show, now: numbe
   ...suggestedTimes(venueNow(startsAt, now), startsAt),
 });
 
-/** Dates an end by its clock: after an evening start, 00:30 is the next morning. */
+/** Dates an end by its clock: after a start at 23:00, 07:00 is the next morning, and 22:00 is a slip. */
 export function endOnSameNight(start: string, end: string): string {
-  const clock = venueClock(end);
+  const [, clock] = end.split('T');
   if (!clock || Number.isNaN(read(start))) return end;
-  const overnight = parseInt(clock, 10) < NIGHT_ENDS_AT_HOUR && venueClock(start) >= '12:00';
-  return `${shiftDate(venueDate(start), overnight ? 1 : 0)}T${clock}`;
+  const nextDay = `${shiftDate(venueDate(start), 1)}T${clock}`;
+  // Past twelve hours, a morning time is more likely an evening one that was typed without its pm.
+  const longest = (parseInt(clock, 10) < NIGHT_ENDS_AT_HOUR ? 18 : 12) * HOUR;
+  return read(nextDay) - read(start) < longest ? nextDay : `${venueDate(start)}T${clock}`;
 }

@@ -1,6 +1,7 @@
-import { HOUR, venueDate } from '@music-social/core';
+import { HOUR } from '@music-social/core';
 import { useState } from 'react';
-import { endAfter, endOnSameNight, lengthBetween } from '../../utils/meetupTimes';
+import { useEndDating } from '../../hooks/useEndDating';
+import { endAfter, lengthBetween } from '../../utils/meetupTimes';
 import { DateTimeField } from '../DateTimeField';
 
 interface Times {
@@ -18,12 +19,10 @@ interface TimeFieldsProps extends Times {
 export function TimeFields({ startsAt, endsAt, errors, hint, onChange }: TimeFieldsProps) {
   // Remembered, because a start that is half typed has no distance to the end.
   const [length, setLength] = useState(lengthBetween(startsAt, endsAt) ?? HOUR);
-  const [endDayChosen, setEndDayChosen] = useState(endOnSameNight(startsAt, endsAt) !== endsAt);
+  const dating = useEndDating(startsAt, endsAt);
 
   function changeEnd(entered: string) {
-    const dayChosen = endDayChosen || venueDate(entered) !== venueDate(endsAt);
-    const end = dayChosen ? entered : endOnSameNight(startsAt, entered);
-    setEndDayChosen(dayChosen);
+    const end = dating.endChanged(entered);
     setLength(lengthBetween(startsAt, end) ?? HOUR);
     onChange({ startsAt, endsAt: end });
   }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addShow, addVenue, CITIES, connect, ok } from '../server/test/support/client';
 import { checkScreen } from './support/checkScreen';
-import { button, expect, field, test, text } from './support/test';
+import { button, expect, field, openTab, test, text } from './support/test';
 
 // A Friday: 18:00 in Berlin, noon in New York, and already Saturday in Tokyo.
 const NOW = '2027-03-05T17:00:00Z';
@@ -261,6 +261,17 @@ test('a plan made with no signal waits and is sent, and a refused one rolls back
   await expect(text(page, /^Low · Not going: /)).toBeVisible();
   await expect(plan(page, 'Going')).toBeChecked();
   await expect(text(page, '1 going')).toBeVisible();
+
+  // A saved list whose shows have all ended does not mean that the city has none.
+  await page.waitForFunction(
+    () => navigator.serviceWorker.controller && localStorage['saved.cache']?.includes('Wet'),
+  );
+  await page.context().setOffline(true);
+  await page.clock.setSystemTime('2027-03-20T17:00:00Z');
+  await page.reload();
+  await openTab(page, 'Shows');
+  await expect(button(page, 'Try Again')).toBeVisible();
+  await expect(text(page, /No shows/)).toHaveCount(0);
 });
 
 test('a missing venue is added by name and pin, and a long list loads a page at a time', async ({
@@ -271,7 +282,20 @@ test('a missing venue is added by name and pin, and a long list loads a page at 
   const grounds = await addVenue(ada);
   for (let set = 10; set < 50; set++)
     await addShow(ada, { artist: `Set ${set}`, venuePlaceId: grounds.id, startsAt: `2027-03-06T14:${set}` });
+  await attend(
+    ada,
+    await addShow(ada, { artist: 'Headliner', venuePlaceId: grounds.id, startsAt: '2027-03-06T22:00' }),
+  );
   const page = await openApp(phone, ada);
+
+  // With no signal, your plans are listed even when their page of the list never loaded.
+  await page.waitForFunction(() => localStorage['saved.cache']?.includes('Headliner'));
+  await page.context().setOffline(true);
+  await chip(page, 'My plans').click();
+  await expect(card(page, 'Headliner')).toBeVisible();
+  await page.context().setOffline(false);
+  await chip(page, 'My plans').click();
+
   await card(page, 'Set 10').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
@@ -282,7 +306,7 @@ test('a missing venue is added by name and pin, and a long list loads a page at 
   // The list changes while it is covered, and still keeps its place.
   await card(page, 'Set 48').click();
   await plan(page, 'Interested').press('Space');
-  await expect.poll(async () => (await ok(ada.get('/me/plans'))).items).toHaveLength(1);
+  await expect.poll(async () => (await ok(ada.get('/me/plans'))).items).toHaveLength(2);
   await button(page, 'Back').click();
   await expect(card(page, 'Set 48')).toBeInViewport();
   await expect(card(page, 'Set 10')).toHaveCount(0);
@@ -301,10 +325,16 @@ test('a missing venue is added by name and pin, and a long list loads a page at 
   await expect(text(page, 'Enter a date like 2027-10-31.')).toBeVisible();
   await field(page, /^Type a date/).fill('2027-03-12');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await field(page, 'End time').fill('1am');
   await field(page, 'Start time').fill('8.30pm');
   await button(page, 'Add Show').click();
   await plan(page, 'Going').waitFor();
   expect((await ok(ada.get('/shows?q=garage'))).items).toMatchObject([
-    { artist: 'Low', venueName: 'Garage', startsAt: '2027-03-12T20:30:00+01:00' },
+    {
+      artist: 'Low',
+      venueName: 'Garage',
+      startsAt: '2027-03-12T20:30:00+01:00',
+      endsAt: '2027-03-13T01:00:00+01:00',
+    },
   ]);
 });

@@ -52,7 +52,7 @@ export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreen
   const [text, setText] = useState('');
   const q = useDebounced(text.trim()) || undefined;
   const city = trip ?? home;
-  const { query, shows } = useShowList({ ...filters, q, city: city.id }, now);
+  const { query, shows } = useShowList(city, { ...filters, q }, now);
   const narrowed = Boolean(q) || Object.values(filters).some(Boolean);
 
   function clearFilters() {

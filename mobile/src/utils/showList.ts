@@ -21,12 +21,16 @@ function isThisWeekend(show: Show, now: number) {
   return (show.endsAt ?? show.startsAt) >= from && show.startsAt < until;
 }
 
+/** A show leaves the list as it ends, unless its date was asked for. */
+export const isStillListed = (show: Show, { from }: ShowsQuery, now: number) =>
+  from ? venueDate(show.endsAt ?? show.startsAt) >= from : now < showOverAt(show);
+
 export const matchesFilters = (
   show: Show,
   { q, when, from, to, mine, connections }: ShowsQuery,
   now: number,
 ) =>
-  (from ? venueDate(show.endsAt ?? show.startsAt) >= from : now < showOverAt(show)) &&
+  isStillListed(show, { from }, now) &&
   (!to || venueDate(show.startsAt) <= to) &&
   (!when || (when === 'tonight' ? isTonight : isThisWeekend)(show, now)) &&
   (!q || matchesSearch(show, q)) &&
@@ -39,27 +43,36 @@ export interface DayHeading {
   date?: string;
 }
 
-function headingOf(show: Show, now: number, labelOf: typeof dayLabel): DayHeading {
-  const tonight = nightOf(venueNow(show.startsAt, now));
-  if (isTonight(show, now)) return { title: 'Tonight', date: labelOf(tonight) };
-  const date = labelOf(show.startsAt);
-  const tomorrow = shiftDate(venueDate(venueNow(show.startsAt, now)), 1);
-  return venueDate(show.startsAt) === tomorrow ? { title: 'Tomorrow', date } : { title: date };
+/** The headings at a venue whose wall clock reads `wallNow`. Dates are slow to work out, so each is made once. */
+function headingsAt(wallNow: string) {
+  const { until } = nightSpan('tonight', wallNow);
+  const tonight = { title: 'Tonight', date: dayLabel(nightOf(wallNow)) };
+  const tomorrow = shiftDate(venueDate(wallNow), 1);
+  const ofDate = remembering((date): DayHeading =>
+    date === tomorrow ? { title: 'Tomorrow', date: dayLabel(date) } : { title: dayLabel(date) },
+  );
+  return (startsAt: string, ahead: boolean) =>
+    ahead && startsAt < until ? tonight : ofDate(venueDate(startsAt));
+}
+
+function remembering<Value>(make: (key: string) => Value) {
+  const made = new Map<string, Value>();
+  return (key: string) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
 }
 
 type ListEntry = { key: string; heading: DayHeading } | { key: string; heading: DayHeading; show: Show };
 
 export function underDayHeadings(shows: Show[], now: number): ListEntry[] {
+  const atOffset = remembering((offset) => headingsAt(venueNow(offset, now)));
+  // Dates can list finished sets among running ones. Tonight begins after them, so that headings never alternate.
+  const lastOver = shows.findLastIndex((show) => showOverAt(show) <= now);
   let current: string | undefined;
-  // Formatting a date is slow, and a night's shows share one.
-  const labels = new Map<string, string>();
-  function labelOf(time: string) {
-    const label = labels.get(venueDate(time)) ?? dayLabel(time);
-    labels.set(venueDate(time), label);
-    return label;
-  }
-  return shows.flatMap((show) => {
-    const heading = headingOf(show, now, labelOf);
+  return shows.flatMap((show, index) => {
+    const heading = atOffset(show.startsAt.slice(-6))(show.startsAt, index > lastOver);
     const opensDay = heading.title !== current;
     current = heading.title;
     return [...(opensDay ? [{ key: `before ${show.id}`, heading }] : []), { key: show.id, heading, show }];

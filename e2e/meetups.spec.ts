@@ -22,7 +22,7 @@ test('acceptance 10: a meetup needs valid times, goes in the calendar, and its l
   server,
   phone,
 }) => {
-  const { ana, ben } = await scene(server);
+  const { ana, ben, cleo } = await scene(server);
   const page = await phone(ana, { permissions: ['clipboard-read', 'clipboard-write'] });
   await openTab(page, 'Shows');
   await button(page, /Big Thief/)
@@ -44,11 +44,20 @@ test('acceptance 10: a meetup needs valid times, goes in the calendar, and its l
   await page.getByRole('radio', { name: 'Minute 30' }).click();
   await expect(field(page, 'Start time')).toHaveValue('23:30');
   await expect(field(page, 'End time')).toHaveValue('00:30');
-  await page.getByRole('checkbox', { name: 'Ben, Going to this show' }).click();
-  await field(page, 'Title').fill('One more round');
+  await page.getByRole('checkbox', { name: /^Cleo/ }).click();
+  await field(page, 'Title').fill('One more');
   await checkScreen(page, 'plan-meetup');
+
+  // The first reply is lost, and what is changed before the second try still counts.
+  await server.misbehave({ route: 'POST /meetups', drop: 'reply', times: 100 });
+  await button(page, 'Create Meetup').click();
+  await expect(text(page, /^Couldn't reach the server/)).toBeVisible();
+  await server.behave();
+  for (const name of [/^Cleo/, 'Ben, Going to this show']) await page.getByRole('checkbox', { name }).click();
+  await field(page, 'Title').fill('One more round');
   await button(page, 'Create Meetup').click();
   await expect(text(page, '23:30–00:30').last()).toBeVisible();
+  await expect.poll(() => onlyMeetup(cleo)).toBeUndefined();
 
   const download = page.waitForEvent('download');
   await button(page, 'Add to Calendar').click();

@@ -23,10 +23,10 @@ const PLAN = {
   endsAt: `${DAY}T21:00`,
 };
 
-async function openMeetup(as) {
+async function openMeetup(as, details = {}) {
   const [host, guest] = await Promise.all([server.signUp('Ana'), server.signUp('Ben')]);
   await connect(host, guest);
-  const meetup = await ok(host.post('/meetups', { ...PLAN, inviteeIds: [guest.id] }));
+  const meetup = await ok(host.post('/meetups', { ...PLAN, ...details, inviteeIds: [guest.id] }));
   await launch({ host, guest }[as]);
   await tap(/^Shows/);
   await tap(/^Warm-up/);
@@ -104,6 +104,16 @@ test('an event goes with an invitation that was withdrawn while the app was clos
   await waitFor(() => expect(phone.events.size).toBe(0));
 });
 
+test('an open meetup goes when you are uninvited, and comes back with a new invitation', async () => {
+  const { host, guest, meetup } = await openMeetup('guest');
+  await screen.findByLabelText("I'm Going");
+  await ok(host.delete(`/meetups/${meetup.id}/invites/${guest.id}`));
+  await screen.findByText(/not on this meetup's guest list any more/);
+  await ok(host.post(`/meetups/${meetup.id}/invites`, { inviteeIds: [guest.id] }));
+  await screen.findByLabelText("I'm Going");
+  expect(screen.queryByText(/guest list any more/)).toBeNull();
+});
+
 test('the reminder is 30 minutes before, and follows answers, edits and cancelling', async () => {
   const { host, meetup } = await openMeetup('guest');
   const minutesBefore = () =>
@@ -121,11 +131,13 @@ test('the reminder is 30 minutes before, and follows answers, edits and cancelli
 });
 
 test('the picker works with no map key and no location, and by tapping when there is a key', async () => {
-  const { host, meetup } = await openMeetup('host');
+  const { host, meetup } = await openMeetup('host', { placeLabel: 'Brooklyn Bowl' });
+  await addVenue(host, { name: 'Brooklyn Bowl', lat: PLAN.lat, lng: PLAN.lng });
   const saved = () => ok(host.get(`/meetups/${meetup.id}`));
   const venue = await addVenue(host, { lat: 52.4, lng: 13.3 });
   await tap('Edit Meetup');
   await tap('Move the Pin');
+  await screen.findByText('At Brooklyn Bowl');
   await tap('Use My Location');
   await screen.findByText(/^Location is off for this app\. Search/);
   await type('Search venues', venue.name);
@@ -135,7 +147,9 @@ test('the picker works with no map key and no location, and by tapping when ther
   expect(screen.queryByTestId('google-map', { includeHiddenElements: true })).toBeNull();
   await tap('Use This Spot');
   await tap('Save Changes');
-  await waitFor(async () => expect(await saved()).toMatchObject({ lat: 52.4, timeZone: 'Europe/Berlin' }));
+  await waitFor(async () =>
+    expect(await saved()).toMatchObject({ lat: 52.4, timeZone: 'Europe/Berlin', placeLabel: venue.name }),
+  );
   await waitFor(() => expect(screen.queryByLabelText('Save Changes')).toBeNull());
 
   Constants.expoConfig.extra.googleMaps = { ios: true, android: true };
@@ -151,6 +165,7 @@ test('the picker works with no map key and no location, and by tapping when ther
   expect(google.middle.latitude).toBeCloseTo(52.40009, 5);
   fireEvent.press(map, { nativeEvent: { coordinate: { latitude: 52.41, longitude: 13.31 } } });
   expect(google.middle).toEqual({ latitude: 52.41, longitude: 13.31 });
+  await type('Name this spot', 'The big oak');
   await tap('Use This Spot');
   await tap('Save Changes');
   await waitFor(async () => expect(await saved()).toMatchObject({ lat: 52.41, lng: 13.31 }));

@@ -8,12 +8,15 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { useEveryPage } from './useEveryPage';
 import { useNow } from './useNow';
 
+const GONE = "You're not on this meetup's guest list any more.";
+
 /** One meetup as a query, answered from the phone's list whenever that has it. */
 export function useMeetup(id: string) {
   const query = meetupsApi.useMeetupQuery(id);
   const listed = useAppSelector((state) => selectMeetups(state).find((meetup) => meetup.id === id));
   const gone = query.error !== undefined && asFailure(query.error).status === 404;
-  return { ...query, currentData: gone ? undefined : (listed ?? query.currentData) };
+  if (gone) return { ...query, currentData: undefined, error: { ...asFailure(query.error), message: GONE } };
+  return { ...query, currentData: listed ?? query.currentData };
 }
 
 /** Keeps every upcoming meetup on the phone, its reminder scheduled and its calendar event true. */

@@ -1,5 +1,5 @@
 /** Gathers what the form starts from: the meetup being edited, or the show and person that it was opened on. */
-import { type Meetup, venueNow } from '@music-social/core';
+import { venueNow } from '@music-social/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { format } from 'date-fns/format';
 import { randomUUID } from 'expo-crypto';
@@ -8,6 +8,7 @@ import { MeetupForm } from '../components/meetups/MeetupForm';
 import { Loaded, type QueryState, Screen, Skeleton } from '../components/ui';
 import { useMeetup } from '../hooks/useMeetups';
 import { useNow } from '../hooks/useNow';
+import { draftOf } from '../store/features/meetupPlanning';
 import { selectListedShow } from '../store/features/plans';
 import { showsApi } from '../store/features/shows';
 import { around, spotsApi } from '../store/features/spots';
@@ -55,15 +56,6 @@ export function PlanMeetupScreen({
   };
   return <MeetupForm title={title} draft={draft} show={show} {...ways} />;
 }
-
-const draftOf = ({ title, lat, lng, placeLabel, startsAt, endsAt }: Meetup) => ({
-  title,
-  lat,
-  lng,
-  placeLabel,
-  startsAt: startsAt.slice(0, 16),
-  endsAt: endsAt.slice(0, 16),
-});
 
 export function EditMeetupScreen({ id, ...ways }: Ways & { id: string }) {
   const title = 'Edit meetup';

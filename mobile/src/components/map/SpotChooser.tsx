@@ -1,10 +1,10 @@
 /** Inside the spot picker. Search, your location and the arrows all work with no map and no gesture. */
-import { distanceMeters, MAX_PLACE_LABEL_LENGTH, type Point } from '@music-social/core';
+import { MAX_PLACE_LABEL_LENGTH, type Point } from '@music-social/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSurroundings } from '../../hooks/useSurroundings';
 import { locate } from '../../services/adapters/location';
 import { canDrawMap, HAS_SATELLITE_VIEW } from '../../services/adapters/maps';
-import { around, spotsApi } from '../../store/features/spots';
 import { space, useTheme } from '../../theme';
 import { coordinatesLabel, stepped, wayLabel } from '../../utils/bearings';
 import {
@@ -34,8 +34,6 @@ const STEPS = [
   ['east', 'arrow-forward', 0, 1],
 ] as const;
 
-/** How far a venue lends its name to a spot. */
-const [AT_METERS, NEAR_METERS] = [40, 1000];
 const PIN_HEIGHT = 44;
 const NO_PINS: Pin[] = [];
 
@@ -50,7 +48,7 @@ export interface SpotChooserProps {
   /** A label that someone already wrote, which moving the pin leaves alone. */
   startLabel?: string;
   /** Distances are measured from here. */
-  venue?: Point & { name?: string };
+  venue?: Point & { name: string };
   onPick(spot: Spot): void;
   onClose(): void;
 }
@@ -60,24 +58,17 @@ export function SpotChooser({ title, start, startLabel, venue, onPick, onClose }
   const [point, setPoint] = useState<Point>({ lat: start.lat, lng: start.lng });
   // Apart from the pin, so that a drag is not answered by moving the map again.
   const [focus, setFocus] = useState([point]);
-  const [written, setWritten] = useState(startLabel);
+  const [written, setWritten] = useState<string>();
   const [search, setSearch] = useState('');
   const [satellite, setSatellite] = useState(false);
   const [locating, setLocating] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const nearby = spotsApi.useVenuesAroundQuery(around(point)).data?.items;
+  const { nearby, nearest, suggested } = useSurroundings(point, venue);
 
-  const [nearest] = [...(nearby ?? []), ...(venue?.name ? [{ ...venue, name: venue.name }] : [])]
-    .map((place) => ({ ...place, meters: distanceMeters(place, point) }))
-    .filter(({ meters }) => meters <= NEAR_METERS)
-    .sort((a, b) => a.meters - b.meters);
-  const suggested = nearest ? (nearest.meters <= AT_METERS ? nearest.name : `Near ${nearest.name}`) : '';
-  const label = written ?? suggested;
+  const label = written ?? startLabel ?? suggested;
   const anchor = venue ?? nearest;
   const way = anchor && wayLabel(anchor, point);
-  const whereabouts = anchor
-    ? `${way ? `${way} of` : 'At'} ${anchor.name ?? 'the venue'}`
-    : coordinatesLabel(point);
+  const whereabouts = anchor ? `${way ? `${way} of` : 'At'} ${anchor.name}` : coordinatesLabel(point);
 
   function goTo({ lat, lng }: Point) {
     setPoint({ lat, lng });
@@ -103,10 +94,7 @@ export function SpotChooser({ title, start, startLabel, venue, onPick, onClose }
       scroll={false}
       footer={
         !searching && (
-          <Button
-            title="Use This Spot"
-            onPress={() => onPick({ ...point, label: label.trim(), suggested: written === undefined })}
-          />
+          <Button title="Use This Spot" onPress={() => onPick({ ...point, label: label.trim() })} />
         )
       }
     >

@@ -26,6 +26,4 @@ export interface MapCanvasProps {
 
 export interface Spot extends Point {
   label: string;
-  /** The label came from the nearest venue, and nobody wrote it. */
-  suggested: boolean;
 }

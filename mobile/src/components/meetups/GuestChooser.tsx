@@ -6,6 +6,8 @@ import { matchesAny } from '../../hooks/usePeopleSearch';
 import { Avatar, Column, ErrorText, Row, SearchField, Text } from '../ui';
 
 const LISTED = 8;
+/** Hundreds of your people can be going to a festival. */
+const LISTED_WITH_REASON = 30;
 
 interface GuestChooserProps {
   chosen: string[];
@@ -26,7 +28,8 @@ export function GuestChooser({ chosen, suggested = [], without = [], error, onCh
     matchesAny([person.displayName, person.handle], search.trim()),
   );
   const shown = matching.filter(
-    ({ person, reason }, index) => index < LISTED || reason || chosen.includes(person.id),
+    ({ person, reason }, index) =>
+      index < (reason ? LISTED_WITH_REASON : LISTED) || chosen.includes(person.id),
   );
   return (
     <Column>

@@ -7,7 +7,9 @@ import type { z } from 'zod';
 import { useNextShows } from '../../hooks/useNextShows';
 import { useNow } from '../../hooks/useNow';
 import { usePeople } from '../../hooks/usePeople';
+import { useSurroundings } from '../../hooks/useSurroundings';
 import { buzz } from '../../services/adapters/haptics';
+import { planMeetup } from '../../store/features/meetupPlanning';
 import { offerReminders } from '../../store/features/meetupReminders';
 import { meetupsApi } from '../../store/features/meetups';
 import { around, spotsApi } from '../../store/features/spots';
@@ -48,7 +50,6 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
   );
   const [picking, setPicking] = useState(false);
   const [exit, setExit] = useState<() => void>();
-  const [plan] = meetupsApi.usePlanMeetupMutation();
   const [edit] = meetupsApi.useEditMeetupMutation();
   const clock = spotsApi.useSpotClockQuery(spot ? around(spot, 5) : skipToken).currentData;
 
@@ -64,14 +65,15 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
     name: ['startsAt', 'endsAt', 'placeLabel', 'inviteeIds'],
   });
   const changed = { shouldDirty: true, shouldValidate: isSubmitted };
-  // A label that we suggested follows the pin; one that a person wrote stays.
-  const [ourLabel, setOurLabel] = useState(editing ? undefined : first.placeLabel);
 
   const next = useNextShows(first.inviteeIds?.[0]);
   // Held, so that a refreshed list cannot swap the show that was ticked.
   const [ticked, setTicked] = useState<Show>();
   const offered = ticked ?? next.together;
-  const venue = show ?? offered;
+  const anchor = show ?? offered;
+  const venue = anchor && { lat: anchor.lat, lng: anchor.lng, name: anchor.venueName };
+  // A label that only names a venue follows the pin; one that a person wrote stays.
+  const ourLabel = useSurroundings(spot, venue).suggested;
 
   const suggested = [
     ...usePeople().filter(({ person }) => first.inviteeIds?.includes(person.id)),
@@ -82,9 +84,8 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
   ];
   const zone = clock && zoneLabel({ startsAt: clock.now, timeZone: clock.timeZone });
 
-  function pick({ lat, lng, label, suggested: ours }: Spot) {
+  function pick({ lat, lng, label }: Spot) {
     setSpot({ lat, lng });
-    setOurLabel(ours ? label : undefined);
     form.setValue('lat', lat, changed);
     form.setValue('lng', lng, changed);
     form.setValue('placeLabel', label, changed);
@@ -95,12 +96,14 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
     setTicked(ticked ? undefined : offer);
     if (ticked) return form.setValue('showId', undefined, changed);
     const there = meetupAt(offer, now);
-    pick({ ...there, label: there.placeLabel, suggested: true });
+    pick({ ...there, label: there.placeLabel });
     for (const part of ['showId', 'startsAt', 'endsAt'] as const) form.setValue(part, there[part], changed);
   }
 
   const save = form.handleSubmit(async (input) => {
-    const { data, error } = await (editing ? edit({ ...input, id: editing.id }) : plan(input));
+    const { data, error } = await (editing
+      ? edit({ ...input, id: editing.id })
+      : dispatch(planMeetup(input)));
     if (!data) return showRefusal(form, error);
     buzz('success');
     setExit(() => () => onSaved(data.id));
@@ -169,7 +172,7 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
         title="Choose a spot"
         start={spot ?? venue ?? next.mine ?? city}
         startLabel={placeLabel && placeLabel !== ourLabel ? placeLabel : undefined}
-        venue={venue && { lat: venue.lat, lng: venue.lng, name: venue.venueName }}
+        venue={venue}
         onPick={pick}
         onClose={() => setPicking(false)}
       />

@@ -74,13 +74,10 @@ onAction(endpoints.meetup.matchFulfilled, ({ payload }, { dispatch }) =>
 );
 
 onStreamEvent('meetup', ({ id, change, meetup }, { dispatch }) => {
-  if (!meetup) {
-    dispatch(editList((pages) => drop(pages, id)));
-    dispatch(api.util.invalidateTags([{ type: 'Meetups', id }]));
-    return;
-  }
-  dispatch(editList(putIn(meetup)));
-  if (!meetup.myRsvp || change === 'updated') return;
+  dispatch(editList(meetup ? putIn(meetup) : (pages) => drop(pages, id)));
+  // An open page learns from its own request whether it may show the meetup.
+  if (change === 'gone' || change === 'invited') dispatch(api.util.invalidateTags([{ type: 'Meetups', id }]));
+  if (!meetup?.myRsvp || change === 'updated') return;
   const deed = { invited: 'invited you to', edited: 'changed', cancelled: 'cancelled' }[change];
   toast(
     `${meetup.creator.displayName} ${deed} ${meetup.title}.`,

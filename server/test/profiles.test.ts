@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { searchCities } from '../src/features/cities/gazetteer';
+import { OTHER_CITY_NAMES } from '../src/features/cities/otherNames';
 import { CITIES, ok } from './support/client';
 import { serverForSuite } from './support/suite';
 
@@ -65,6 +67,25 @@ test('cities come largest first, with their regions', async () => {
   expect(items.slice(0, 2).map(({ region }) => region)).toEqual(['Oregon', 'Maine']);
   expect((await ok(sam.get('/cities?q=portland, maine'))).items[0].id).toBe(CITIES.portlandMaine);
   expect((await ok(sam.get('/cities?q=sao paulo'))).items[0].name).toBe('São Paulo');
+});
+
+test.each([
+  ['Austin, TX', 'Austin', 'Texas'],
+  ['portland maine', 'Portland', 'Maine'],
+  ['new york ny', 'New York City', 'New York'],
+  ['London, Canada', 'London', 'Ontario'],
+  ['Perth UK', 'Perth', 'Scotland'],
+  ['Paris, Texas, USA', 'Paris', 'Texas'],
+  ['München', 'Munich', 'Bavaria'],
+  ['Cologne Germany', 'Köln', 'North Rhine-Westphalia'],
+])('a search for %s finds %s in %s first', async (q, name, region) => {
+  expect((await ok(sam.get(`/cities?q=${q}`))).items[0]).toMatchObject({ name, region });
+});
+
+test("each of a city's other names finds it", () => {
+  for (const [listed, others] of Object.entries(OTHER_CITY_NAMES))
+    for (const other of others)
+      expect(searchCities(other, 20).map(({ name, country }) => `${name} ${country}`)).toContain(listed);
 });
 
 test.each([

@@ -13,23 +13,27 @@ test('acceptance 1: a new user signs up, and the preview matches the saved profi
   await checkScreen(page, 'welcome');
   await signIn(page, server, 'zoe@example.com');
 
-  await button(page, 'Preview Public Profile').click();
-  await expect(text(page, 'Enter your name.')).toBeVisible();
-  await field(page, 'Handle').fill(taken.handle);
-  await expect(text(page, 'That handle is taken.')).toBeVisible();
-  await fillProfile(page, ' Zoë Okafor ', 'Zoe_O');
-  await expect(text(page, '@zoe_o is available.')).toBeVisible();
-  for (const artist of ['Björk', 'bjork', '!!!']) {
-    await field(page, 'Favourite artists').fill(artist);
-    await page.keyboard.press('Enter');
-  }
-  await field(page, 'Bio').fill('Front left, by the speakers.');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add Photo').click();
   const buffer = await sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
   await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Change Photo')).toBeVisible();
+  // The server keeps the photo through a restart, so the form and the preview must too.
+  await page.reload();
+
+  await button(page, 'Preview Public Profile').click();
+  await expect(text(page, 'Enter your name.')).toBeVisible();
+  await field(page, 'Handle').fill(taken.handle);
+  await expect(text(page, 'That handle is taken.')).toBeVisible();
+  await fillProfile(page, ' Zoë Okafor ', '@Zoe_O');
+  await expect(text(page, '@zoe_o is available.')).toBeVisible();
+  for (const artist of ['Björk', 'bjork', '!!!']) {
+    await field(page, 'Favourite artists').fill(artist);
+    await page.keyboard.press('Enter');
+  }
+  await field(page, 'Bio').fill('Front left, by the speakers.');
   await expect(button(page, 'Change Photo')).toBeVisible();
   await checkScreen(page, 'onboarding');
 

@@ -39,6 +39,7 @@ test('acceptance 7: a visitor with no app and no JavaScript signs up later, and 
   await button(joiner, 'Preview Public Profile').click();
   await expect(joiner.getByRole('checkbox', { name: /^Bea/ })).toBeChecked();
   await joiner.getByRole('checkbox', { name: /^Mal/ }).click();
+  await expect(text(joiner, 'This connects you with 1 person')).toBeInViewport();
   await checkScreen(joiner, 'claims');
   await button(joiner, 'Finish').click();
   await openTab(joiner, 'People');

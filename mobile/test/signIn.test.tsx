@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { ok } from '../../server/test/support/client';
 import { launch, relaunch, server, setSignal, tap, type } from './support/app';
@@ -25,6 +25,18 @@ test('signing in keeps the token in the keychain alone, and a start with no sign
   relaunch();
   expect(await screen.findByText('No signal')).toBeOnTheScreen();
   expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
+});
+
+test('a new code clears the old one, and going back keeps the email to correct', async () => {
+  await launch();
+  await type('Email', 'smaa@example.com');
+  await tap('Send Code');
+  await type('Six-digit code', '123');
+  await tap('Send a New Code');
+  await waitFor(() => expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(''));
+  if (Platform.OS === 'android') act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
+  else await tap('Use Another Email');
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('smaa@example.com');
 });
 
 test("Welcome opens the operator's terms and privacy pages, and says so when no app takes them", async () => {

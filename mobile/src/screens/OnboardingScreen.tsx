@@ -5,9 +5,11 @@ import { ClaimChoices, useClaimChoices } from '../components/people/ClaimChoices
 import { ProfileCard } from '../components/profile/ProfileCard';
 import { ProfileFields, useProfileForm } from '../components/profile/ProfileFields';
 import { Button, Entrance, ErrorText, Screen, showRefusal, Text } from '../components/ui';
+import { useBackButton } from '../hooks/useBackButton';
 import { asFailure } from '../services/http';
 import { accountApi, signOut } from '../store/features/account';
 import { useAppDispatch } from '../store/hooks';
+import { counted } from '../utils/words';
 
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();
@@ -16,6 +18,9 @@ export function OnboardingScreen() {
   const [problem, setProblem] = useState<string>();
   const [save, { isLoading }] = accountApi.useSaveProfileMutation();
   const claims = useClaimChoices();
+  const { photo } = profile;
+  const backToForm = () => setPreview(undefined);
+  useBackButton(Boolean(preview), backToForm);
 
   async function finish(values: ProfileInput) {
     setProblem(undefined);
@@ -24,7 +29,7 @@ export function OnboardingScreen() {
     const { error } = await save(values);
     if (!error) return;
     if (!asFailure(error).fields) return setProblem(asFailure(error).message);
-    setPreview(undefined);
+    backToForm();
     showRefusal(profile.form, error);
   }
 
@@ -49,11 +54,21 @@ export function OnboardingScreen() {
     <Screen
       key="preview"
       title="Your public profile"
-      onBack={() => setPreview(undefined)}
+      onBack={backToForm}
       footer={
         <>
-          <ErrorText>{problem}</ErrorText>
-          <Button title="Finish" busy={isLoading || claims.settling} onPress={() => finish(preview)} />
+          {/* A long card pushes the list out of view. */}
+          {claims.ticked > 0 && (
+            <Text variant="small" colour="secondary" centred>
+              This connects you with {counted(claims.ticked, 'person', 'people')}, listed under your card.
+            </Text>
+          )}
+          <ErrorText>{problem ?? (photo.problem && `Your photo wasn't saved. ${photo.problem}`)}</ErrorText>
+          <Button
+            title="Finish"
+            busy={isLoading || claims.settling || photo.uploading}
+            onPress={() => finish(preview)}
+          />
         </>
       }
     >
@@ -62,7 +77,7 @@ export function OnboardingScreen() {
         private.
       </Text>
       <Entrance>
-        <ProfileCard profile={{ ...preview, photoUrl: profile.photoUrl }} />
+        <ProfileCard profile={{ ...preview, photoUrl: photo.photoUrl }} />
       </Entrance>
       <ClaimChoices {...claims} />
     </Screen>

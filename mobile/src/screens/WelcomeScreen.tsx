@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { SoundMark } from '../components/SoundMark';
 import { TermsNotice } from '../components/TermsNotice';
 import { Button, Column, Entrance, ErrorText, FormField, Screen, showRefusal, Text } from '../components/ui';
+import { useBackButton } from '../hooks/useBackButton';
 import { toast } from '../services/toasts';
 import { accountApi } from '../store/features/account';
 import { useAppSelector } from '../store/hooks';
@@ -53,7 +54,10 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): vo
   const resend = () =>
     requestCode({ email })
       .unwrap()
-      .then(() => toast('A new code is on its way.'), refused);
+      .then(() => {
+        form.reset();
+        toast('A new code is on its way.');
+      }, refused);
   return (
     <Column gap="md">
       <FormField
@@ -79,6 +83,8 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): vo
 
 export function WelcomeScreen() {
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const changeEmail = () => setStep({ email, sent: false });
+  useBackButton(sent, changeEmail);
   const linkWaiting = useAppSelector((state) => Boolean(state.device.openedLink));
   const pitch = linkWaiting
     ? 'Sign in, and we will pick up the link that you opened.'
@@ -99,7 +105,7 @@ export function WelcomeScreen() {
       </Entrance>
       <Entrance order={1}>
         {sent ? (
-          <CodeStep email={email} onChangeEmail={() => setStep({ email, sent: false })} />
+          <CodeStep email={email} onChangeEmail={changeEmail} />
         ) : (
           <EmailStep initial={email} onSent={(to) => setStep({ email: to, sent: true })} />
         )}

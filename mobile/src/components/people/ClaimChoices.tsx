@@ -37,7 +37,8 @@ export function useClaimChoices() {
     return dropUnticked().finally(() => setSettling(false));
   }
 
-  return { claims, unticked, toggle, settle, settling };
+  const ticked = claims.filter(({ id }) => !unticked.includes(id)).length;
+  return { claims, ticked, unticked, toggle, settle, settling };
 }
 
 export function ClaimChoices({ claims, unticked, toggle }: ReturnType<typeof useClaimChoices>) {

@@ -28,7 +28,7 @@ export function ArtistsField({ artists, onChange, error }: ArtistsFieldProps) {
     <Column gap="xs">
       <Field
         label="Favourite artists"
-        placeholder="Type an artist"
+        placeholder="One artist at a time"
         value={text}
         onChangeText={setText}
         onSubmitEditing={add}

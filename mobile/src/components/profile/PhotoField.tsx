@@ -1,18 +1,15 @@
-import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE } from '@music-social/core';
+import { MAX_PHOTO_BYTES, type Me, PHOTO_TOO_LARGE } from '@music-social/core';
 import { useState } from 'react';
 import { pickPhoto } from '../../services/adapters/photoPicker';
 import { asFailure } from '../../services/http';
 import { accountApi } from '../../store/features/account';
 import { Avatar, Button, Column, ErrorText, Inline } from '../ui';
 
-interface PhotoFieldProps {
-  displayName: string;
-  photoUrl: string | null;
-  onChange(photoUrl: string | null): void;
-}
-
 /** Uploads as soon as a photo is chosen, so what is shown is what the server made of it. */
-export function PhotoField({ displayName, photoUrl, onChange }: PhotoFieldProps) {
+export function usePhoto(me?: Me) {
+  // A sign-up that was left half done may have uploaded one, which finishing would publish.
+  const earlier = accountApi.useMyPhotoQuery(undefined, { skip: Boolean(me) }).data;
+  const [changed, setChanged] = useState<Pick<Me, 'photoUrl'>>();
   const [upload, { isLoading }] = accountApi.useUploadPhotoMutation();
   const [remove] = accountApi.useRemovePhotoMutation();
   const [problem, setProblem] = useState<string>();
@@ -25,11 +22,29 @@ export function PhotoField({ displayName, photoUrl, onChange }: PhotoFieldProps)
     );
     if (!photo) return;
     if (photo.bytes > MAX_PHOTO_BYTES) return setProblem(PHOTO_TOO_LARGE);
-    await upload(photo.form)
-      .unwrap()
-      .then((saved) => onChange(saved.photoUrl), report);
+    await upload(photo.form).unwrap().then(setChanged, report);
   }
 
+  const clear = () =>
+    remove()
+      .unwrap()
+      .then(() => setChanged({ photoUrl: null }), report);
+  return {
+    photoUrl: (changed ?? me ?? earlier)?.photoUrl ?? null,
+    uploading: isLoading,
+    problem,
+    choose,
+    clear,
+  };
+}
+
+interface PhotoFieldProps {
+  displayName: string;
+  photo: ReturnType<typeof usePhoto>;
+}
+
+export function PhotoField({ displayName, photo }: PhotoFieldProps) {
+  const { photoUrl, uploading, problem, choose, clear } = photo;
   return (
     <Column gap="xs">
       <Inline wrap>
@@ -38,22 +53,10 @@ export function PhotoField({ displayName, photoUrl, onChange }: PhotoFieldProps)
           title={photoUrl ? 'Change Photo' : 'Add Photo'}
           look="outlined"
           size="small"
-          busy={isLoading}
+          busy={uploading}
           onPress={choose}
         />
-        {photoUrl && (
-          <Button
-            title="Remove"
-            label="Remove photo"
-            look="bare"
-            size="small"
-            onPress={() =>
-              remove()
-                .unwrap()
-                .then(() => onChange(null), report)
-            }
-          />
-        )}
+        {photoUrl && <Button title="Remove" label="Remove photo" look="bare" size="small" onPress={clear} />}
       </Inline>
       <ErrorText>{problem}</ErrorText>
     </Column>

@@ -11,19 +11,27 @@ import {
 } from '@music-social/core';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { useDebounced } from '../../hooks/useDebounced';
 import { accountApi } from '../../store/features/account';
 import { useAppSelector } from '../../store/hooks';
 import { CitySheet } from '../CitySheet';
 import { ChoiceField, FormField } from '../ui';
 import { ArtistsField } from './ArtistsField';
-import { PhotoField } from './PhotoField';
+import { PhotoField, usePhoto } from './PhotoField';
+
+// People type the @ that they see beside every handle.
+const typedAsHandle = z
+  .string()
+  .overwrite((text) => text.replace(/^\s*@/, ''))
+  .pipe(handle);
+const ProfileForm = ProfileInput.extend({ handle: typedAsHandle });
 
 export function useProfileForm(me?: Me) {
   const [city, setCity] = useState<City | undefined>(me?.city);
-  const [photoUrl, setPhotoUrl] = useState(me?.photoUrl ?? null);
+  const photo = usePhoto(me);
   const form = useForm({
-    resolver: zodResolver(ProfileInput),
+    resolver: zodResolver(ProfileForm),
     defaultValues: {
       displayName: me?.displayName ?? '',
       handle: me?.handle ?? '',
@@ -32,29 +40,28 @@ export function useProfileForm(me?: Me) {
       favouriteArtists: me?.favouriteArtists ?? [],
     },
   });
-  return { form, city, setCity, photoUrl, setPhotoUrl };
+  return { form, city, setCity, photo };
 }
 
 export function ProfileFields({
   form: { control },
   city,
   setCity,
-  photoUrl,
-  setPhotoUrl,
+  photo,
 }: ReturnType<typeof useProfileForm>) {
   const [choosingCity, setChoosingCity] = useState(false);
   const [displayName, typedHandle, bio = ''] = useWatch({ control, name: ['displayName', 'handle', 'bio'] });
   const cityId = useController({ control, name: 'cityId' });
   const artists = useController({ control, name: 'favouriteArtists' });
 
-  const wanted = handle.safeParse(useDebounced(typedHandle)).data;
+  const wanted = typedAsHandle.safeParse(useDebounced(typedHandle)).data;
   const own = useAppSelector(({ session }) => session.me?.handle) === wanted;
   const available = accountApi.useHandleAvailabilityQuery({ q: wanted ?? '' }, { skip: !wanted }).currentData
     ?.available;
 
   return (
     <>
-      <PhotoField displayName={displayName} photoUrl={photoUrl} onChange={setPhotoUrl} />
+      <PhotoField displayName={displayName} photo={photo} />
       <FormField
         control={control}
         name="displayName"

@@ -32,6 +32,7 @@ export const accountApi = api.injectEndpoints({
     saveSettings: build.mutation<Me, SettingsInput>({
       query: (data) => ({ method: 'PATCH', url: '/me/settings', data }),
     }),
+    myPhoto: build.query<Pick<Me, 'photoUrl'>, void>({ query: () => '/me/photo', providesTags: ['Me'] }),
     uploadPhoto: build.mutation<{ photoUrl: string }, FormData>({
       query: (data) => ({ method: 'PUT', url: '/me/photo', data, timeout: 2 * MINUTE }),
       invalidatesTags: ['Me'],

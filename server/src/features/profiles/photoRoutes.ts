@@ -1,4 +1,4 @@
-import { HOUR, id, MAX_PHOTO_BYTES, noContent, PHOTO_TOO_LARGE } from '@music-social/core';
+import { HOUR, id, MAX_PHOTO_BYTES, noContent, Person, PHOTO_TOO_LARGE } from '@music-social/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -14,6 +14,8 @@ import { tooLarge, toProfilePhoto } from './reencode';
 const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
 const UPLOADS = { name: 'photos', max: 60, per: HOUR };
 
+const photoUrl = sql<string>`photo_url(id)`.as('photoUrl');
+
 const showOnProfile = (db: Db, userId: string, photoId: string | null) =>
   db.updateTable('users').set({ photo_id: photoId }).where('id', '=', userId).execute();
 
@@ -21,6 +23,21 @@ export const photoRoutes: Routes = async (app, { db, clock }) => {
   await app.register(import('@fastify/multipart'), {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
   });
+
+  app.get(
+    '/me/photo',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Your photo, which an unfinished sign-up may already have',
+        response: { 200: Person.pick({ photoUrl: true }) },
+      },
+    },
+    async ({ session }) => {
+      const photo = db.selectFrom('photos').select(photoUrl).where('account_id', '=', session.userId);
+      return (await photo.executeTakeFirst()) ?? { photoUrl: null };
+    },
+  );
 
   app.put(
     '/me/photo',
@@ -52,7 +69,7 @@ export const photoRoutes: Routes = async (app, { db, clock }) => {
           .insertInto('photos')
           .values({ ...photo, account_id: userId })
           .onConflict((conflict) => conflict.column('account_id').doUpdateSet(photo))
-          .returning(sql<string>`photo_url(id)`.as('photoUrl'))
+          .returning(photoUrl)
           .executeTakeFirstOrThrow();
       });
     },

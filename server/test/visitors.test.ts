@@ -79,10 +79,12 @@ describe('the page', () => {
     }
   });
 
-  test('keeps what was typed, and the grace, through an error', async () => {
+  test('keeps what was typed, the code and the grace through an error', async () => {
     const owner = await server.signUp();
-    const refused = await submit(await livePage(owner), 'noor@', { visitorName: 'Noor "N" Aziz' });
+    const { url, token } = await ok(owner.get('/connect/code'));
+    const refused = await submit(await ok(server.get(url)), 'noor@', { visitorName: 'Noor "N" Aziz' });
     expect(refused.status).toBe(400);
+    expect(refused.body).toContain(`href="musicsocial://u/${owner.handle}?t=${token}"`);
     expect(refused.body).toContain('value="Noor &quot;N&quot; Aziz"');
     expect(refused.body).toContain('value="noor@"');
     expect(refused.body).toContain('Enter an email address');
@@ -96,6 +98,8 @@ describe('the page', () => {
     expect((await submit(page, newEmail(), { owner: randomUUID() })).status).toBe(404);
     expect((await submit(page, newEmail(), { owner: '\0' })).status).toBe(400);
     expect((await server.post('/pending')).status).toBe(400);
+    expect((await submit(page, '', { appUrl: 'https://elsewhere.example' })).body).not.toContain('elsewhere');
+    expect(await ok(server.get('/pending'))).toContain('Left your details?');
   });
 
   test('publishes the files that let phones open links in the app', async () => {
@@ -288,6 +292,20 @@ describe('claiming', () => {
     expect(
       await server.db.selectFrom('meetings').select('id').where('connection_id', '=', connectionId).execute(),
     ).toHaveLength(1);
+  });
+
+  test("a claim doesn't say where the owner is, only where they were", async () => {
+    const [owner, member] = [await server.signUp(), await server.signUp()];
+    const show = await addShow(owner);
+    await ok(owner.put(`/shows/${show.id}/attendance`, { status: 'going' }));
+    const stream = await openStream(member);
+    await visit(owner, member.email);
+    expect((await stream.next('claim')).show).toBeNull();
+    stream.close();
+    server.clock.advance(6 * HOUR);
+    expect(await items(member, '/claims')).toMatchObject([{ show: null }]);
+    server.clock.advance(2 * HOUR);
+    expect(await items(member, '/claims')).toMatchObject([{ show: { id: show.id } }]);
   });
 
   test.each(['blocked', 'removed'])('a %s person cannot return through the form', async (how) => {

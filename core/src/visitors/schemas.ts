@@ -28,7 +28,7 @@ export type WaitingVisitor = z.infer<typeof WaitingVisitor>;
 export const Claim = z.object({
   id: z.string(),
   person: Person,
-  show: ShowSummary.nullable(),
+  show: ShowSummary.nullable().describe('Null until the show is over'),
   createdAt: timestamp,
 });
 export type Claim = z.infer<typeof Claim>;

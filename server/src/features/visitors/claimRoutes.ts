@@ -22,7 +22,7 @@ export const claimRoutes: Routes = (app, services) => {
     },
     ({ session, query }) =>
       newestFirst(
-        claimsOf(session.userId).select(claimView),
+        claimsOf(session.userId).select(claimView(clock.now())),
         { time: 'p.created_at', id: 'p.id', cursor: query.cursor },
         (row) => row.claim,
       ),

@@ -3,6 +3,7 @@ import {
   APP_ORIGIN,
   DAY,
   id,
+  parseLink,
   profileLink,
   readToken,
   tagLink,
@@ -24,7 +25,7 @@ import { publishGone } from './queries';
 
 const config = { access: 'public', page: true } as const;
 const text = z.string().catch('');
-const Form = z.object({ owner: id, pass: text, visitorName: text, visitorEmail: text });
+const Form = z.object({ owner: id, pass: text, appUrl: text, visitorName: text, visitorEmail: text });
 const secretParams = z.object({ secret: z.string() });
 
 export const pageRoutes: Routes = async (app, services) => {
@@ -99,9 +100,11 @@ export const pageRoutes: Routes = async (app, services) => {
         body: Form,
       },
     },
-    async ({ body: { owner: ownerId, pass, ...typed } }, reply) => {
+    async ({ body: { owner: ownerId, pass, appUrl, ...typed } }, reply) => {
       const owner = await ownerBy('id', ownerId);
-      const form = { appUrl: profileLink(APP_ORIGIN, owner.handle), pass, typed };
+      // A form that comes back with an error keeps the code or tag behind "Open in the app".
+      const ours = parseLink(appUrl, APP_ORIGIN);
+      const form = { appUrl: ours ? appUrl : profileLink(APP_ORIGIN, owner.handle), pass, typed };
       const input = VisitorInput.safeParse(typed);
       if (!input.success) {
         const errors = Object.fromEntries(input.error.issues.map(({ path, message }) => [path[0], message]));
@@ -123,6 +126,15 @@ export const pageRoutes: Routes = async (app, services) => {
         return sendProfile(reply, services.config, owner, { ...form, problem: error.message });
       }
     },
+  );
+
+  // Where a browser lands when it reopens the tab that the form was sent from.
+  app.get('/pending', { config, schema: { summary: 'Says what follows the form' } }, (_request, reply) =>
+    sendNotice(
+      reply,
+      'Left your details?',
+      'If you saved a connection, our email says how to join. If not, scan their code or tap their tag again.',
+    ),
   );
 
   // Mail scanners follow links, so the GET only asks.

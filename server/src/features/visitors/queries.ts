@@ -35,8 +35,11 @@ export const openClaims = (db: Db, now: Date) =>
     .whereRef('holder.id', '<>', 'p.owner_id')
     .where(sql<boolean>`not is_barred(p.owner_id, holder.id, null, null)`);
 
-export const claimView = sql<Claim>`json_build_object('id', p.id, 'person', person_json(users),
-  'show', ${show}, 'createdAt', utc_text(p.created_at))`.as('claim');
+/** Names the show only once it is over. Anyone with a tag's link could otherwise ask where its owner is now. */
+export const claimView = (now: Date) =>
+  sql<Claim>`json_build_object('id', p.id, 'person', person_json(users),
+    'show', case when (select over_at from shows where id = p.show_id) <= ${now} then ${show} end,
+    'createdAt', utc_text(p.created_at))`.as('claim');
 
 /** Tells the owner how a record now stands, and resolves to that. */
 export async function publishVisitor({ db, clock, events }: Services, ownerId: string, id: string) {
@@ -55,7 +58,7 @@ export function publishGone(
 /** Offers "Finish connecting" to the member who holds the address, if there is one. */
 export async function publishClaim({ db, clock, events }: Services, id: string): Promise<void> {
   const row = await openClaims(db, clock.now())
-    .select(['holder.id', claimView])
+    .select(['holder.id', claimView(clock.now())])
     .where('p.id', '=', id)
     .executeTakeFirst();
   if (row) events.publish([row.id], 'claim', row.claim);

@@ -25,6 +25,7 @@ test('a tag is linked with another tool, opened by link, paused and unlinked', a
   await expect(text(page, /^Activated/)).toBeVisible();
   await expect(button(page, 'Activate Tag')).toBeHidden();
   expect((await ok(sam.get('/me/tag'))).tag.url).toBe(link);
+  await expect(text(page, link)).toBeVisible();
   await checkScreen(page, 'tag-active');
 
   const other = await phone(alex, { path: `/app/?link=${encodeURIComponent(link)}` });

@@ -2,6 +2,7 @@
 import type { Tag } from '@music-social/core';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CopyableLink } from '../components/tag/CopyableLink';
 import { OrderTagSheet } from '../components/tag/OrderTagSheet';
 import { TagHero } from '../components/tag/TagHero';
 import { WriteElsewhereSheet } from '../components/tag/WriteElsewhereSheet';
@@ -86,6 +87,9 @@ export function TagScreen({ onBack }: { onBack(): void }) {
               <Text variant="small" colour="muted" centred>
                 {TAG_PROBLEMS.noNfc}
               </Text>
+            )}
+            {nfcState === 'missing' && mine.tag && sheet !== 'elsewhere' && (
+              <CopyableLink url={mine.tag.url} />
             )}
             {mine.tag && step.name !== 'waiting' && actions(mine.tag)}
           </View>

@@ -1,4 +1,4 @@
-import { MINUTE, profileLink } from '@music-social/core';
+import { deriveToken, MINUTE, profileLink } from '@music-social/core';
 import sharp from 'sharp';
 import { writeBarcode } from 'zxing-wasm/full';
 import { connect, ok } from '../server/test/support/client';
@@ -152,14 +152,16 @@ test('late scans keep their notes, and connect two people who scanned each other
   await pasteLink(page, 'https://elsewhere.example');
   await expect(text(page, "That isn't a Music Social link")).toBeVisible();
   await checkScreen(page, 'paste');
-  await field(page, 'Their link').fill(bens.url);
+  await field(page, 'Their link').fill(`Here you go: ${bens.url} see you!`);
   await button(page, 'Continue').click();
   await field(page, 'Private note').fill('Has the setlist');
   await button(page, 'Save').click();
   await expect(text(page, 'Have them scan you too')).toBeVisible();
 
   server.clock.advance(30 * MINUTE);
-  await ana.post('/connections', { token: cals.token });
+  const calsNext = deriveToken(await ok(cal.get('/connect/key')), Date.now() + 5 * MINUTE);
+  await ana.post('/connections', { token: cals.token, note: 'Tall' });
+  await ana.post('/connections', { token: calsNext, note: 'Drummer' });
   // The toast about it stays in the header, clear of the code.
   const [toast] = await Promise.all([
     page
@@ -171,6 +173,7 @@ test('late scans keep their notes, and connect two people who scanned each other
   expect(toast).toBeLessThan(72);
   await expect(text(page, 'Has the setlist')).toBeVisible();
   await expect(button(page, 'Connect with Ben')).toBeHidden();
+  await expect(text(page, /^“Tall\s+Drummer”$/)).toBeVisible();
   await button(page, 'Dismiss Cal').click();
   await expect.poll(() => itemsOf(ana, '/missed-scans')).toHaveLength(1);
 
@@ -196,7 +199,9 @@ test('late scans keep their notes, and connect two people who scanned each other
   await ben.post('/connections', { token: anas.token });
   await expect(button(page, 'Connect with Ben')).toBeVisible();
   await checkScreen(page, 'missed-scan');
-  await button(page, 'Connect with Ben').click();
+  await openTab(page, 'People');
+  await button(page, '1 scan to finish').click();
+  await button(page, 'Finish the scan of Ben').click();
   await expect.poll(() => itemsOf(ben, '/connections')).toHaveLength(1);
   const [{ id }] = await itemsOf(ben, '/connections');
   expect((await ok(ana.get(`/connections/${id}`))).note).toBe('Has the setlist');

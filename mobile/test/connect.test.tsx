@@ -7,9 +7,9 @@ import * as KeepAwake from 'expo-keep-awake';
 import { Linking, Modal, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { connect, ok } from '../../server/test/support/client';
-import { itemsOf } from '../../server/test/support/connecting';
+import { itemsOf, linkTag } from '../../server/test/support/connecting';
 import { linkOpened } from '../src/store/device';
-import { freshPhone, launch, relaunch, server, tap, type } from './support/app';
+import { freshPhone, launch, relaunch, server, setSignal, tap, type } from './support/app';
 
 const openSheets = () => screen.queryAllByText('Save this connection').length;
 
@@ -109,6 +109,33 @@ test('a link that arrives while a note is being typed waits its turn', async () 
     person: { id: ben.id },
     note: 'Green jacket',
   });
+});
+
+test('with no signal your own tag is known, and a long queue folds to its latest scan', async () => {
+  const ana = await server.signUp('Ana');
+  const ownTag = await linkTag(ana);
+  await launch(ana);
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  const open = (url) => act(() => void store.dispatch(linkOpened(url)));
+  await tap('Connect');
+  await screen.findByText('Your tag is active');
+  setSignal(false);
+
+  open(`${server.url}/t/${ownTag}`);
+  await screen.findByText("That's your own code.");
+  await tap('Done');
+
+  const rows = [];
+  for (const owner of [await server.signUp('Ben'), await server.signUp('Cem')]) {
+    open((await ok(owner.get('/connect/code'))).url);
+    await tap('Save');
+    rows.unshift(`Connect with @${owner.handle}`);
+    await waitFor(() => expect(store.getState().device.openedLink).toBeNull());
+  }
+  const shown = () => screen.getAllByText(/^Connect with @/).map(({ children }) => children.join(''));
+  expect(shown()).toEqual(rows.slice(0, 1));
+  await tap('Show 1 earlier scan');
+  expect(shown()).toEqual(rows);
 });
 
 test('a link that arrives over another sheet opens at once, and that sheet returns as it was', async () => {

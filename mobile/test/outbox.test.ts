@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY } from '@music-social/core';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { connect, ok } from '../../server/test/support/client';
+import { linkTag, showIn, tokenOf } from '../../server/test/support/connecting';
 import { createAppStore } from '../src/store';
 import { api, itemsOf } from '../src/store/api';
 import { networkChanged } from '../src/store/device';
@@ -14,7 +16,7 @@ import { settingsApi } from '../src/store/features/settings';
 import { CACHE_BUDGET_BYTES } from '../src/store/offlineCache';
 import { selectOutbox } from '../src/store/outbox/slice';
 import { sessionLost, signedIn } from '../src/store/session';
-import { freshPhone, server } from './support/app';
+import { freshPhone, server, setSignal } from './support/app';
 
 async function start() {
   const phone = createAppStore();
@@ -109,6 +111,38 @@ test('through drops, restarts, 401s and account switches, no scan or note is los
     numRuns: 8,
     endOnFailure: true,
   });
+});
+
+/** Queues the writes with no signal, then sends them. */
+async function sendLater(member, writes) {
+  await freshPhone(member);
+  const { store, stop } = await start();
+  setSignal(false);
+  for (const write of writes) await store.dispatch(write);
+  setSignal(true);
+  store.dispatch(networkChanged(true));
+  await waitFor(() => expect(selectOutbox(store.getState())).toEqual([]));
+  await stop();
+}
+
+test('a queued edit of a note keeps the note of a scan that overtakes it', async () => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const { id } = await connect(ana, ben, { note: 'Red hat' });
+  await sendLater(ana, [
+    noteWrite.submit({ connectionId: id, name: 'Ben', text: 'Green hat', replaces: 'Red hat' }),
+    scanWrite.submit({ name: 'Ben', input: { token: await tokenOf(ben), note: 'Drummer' } }),
+  ]);
+  expect((await ok(ana.get(`/connections/${id}`))).note).toBe('Green hat\n\nDrummer');
+});
+
+test('a queued tap still connects when its show has been postponed', async () => {
+  const [ana, ben] = [await server.signUp('Ana'), await server.signUp('Ben')];
+  const show = await showIn(1, ben);
+  await ok(ben.patch(`/shows/${show.id}`, { startsAt: new Date(Date.now() + 5 * DAY).toISOString() }));
+  const input = { tagId: await linkTag(ben), showId: show.id, note: 'Drummer' };
+  await sendLater(ana, [scanWrite.submit({ name: 'Ben', input })]);
+  const [{ id }] = (await ok(ana.get('/connections'))).items;
+  expect(await ok(ana.get(`/connections/${id}`))).toMatchObject({ shows: [], note: 'Drummer' });
 });
 
 test("a cache far too large is cut to fit Android's limits, and keeps the first pages of every list", async () => {

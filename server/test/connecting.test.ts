@@ -199,6 +199,20 @@ describe('a missed scan', () => {
     stream.close();
   });
 
+  test('can be added to the connection that their scan made in time', async () => {
+    const [ana, ben] = await pair();
+    const show = await showIn(-1, ana);
+    const { id: connectionId } = await connect(ben, ana);
+    const id = await miss(ana, ben, { showId: show.id, note: 'Red hat' });
+    expect(await itemsOf(ana, '/missed-scans')).toMatchObject([{ id, mutual: false, connected: true }]);
+    expect(await ok(ana.post(`/missed-scans/${id}/connect`))).toMatchObject({
+      id: connectionId,
+      shows: [{ id: show.id }],
+      note: 'Red hat',
+    });
+    expect(await itemsOf(ana, '/missed-scans')).toEqual([]);
+  });
+
   test('goes on Dismiss, on Block and after a week', async () => {
     const [ana, ben] = await pair();
     await ok(ana.delete(`/missed-scans/${await miss(ana, ben)}`));
@@ -233,6 +247,16 @@ describe('a tag', () => {
     await ok(ben.patch('/me/tag', { paused: false }));
     expect((await ok(ana.get(`/tags/${tagId}`))).id).toBe(ben.id);
     expect(await ana.post('/connections', { tagId })).toMatchObject({ status: 201, body: { method: 'nfc' } });
+  });
+
+  test('tapped with no signal keeps the time of the tap, within the last week', async () => {
+    const tagId = await linkTag(await server.signUp());
+    const daysAgo = async (days) => {
+      const tappedAt = new Date(Date.now() - days * DAY).toISOString();
+      const { meetings } = await ok((await server.signUp()).post('/connections', { tagId, tappedAt }));
+      return Math.round(Math.abs(Date.now() - Date.parse(meetings[0].metAt)) / DAY);
+    };
+    expect([await daysAgo(2), await daysAgo(8), await daysAgo(-1)]).toEqual([2, 0, 0]);
   });
 
   test('dies when replaced or unlinked, and never passes to someone else', async () => {

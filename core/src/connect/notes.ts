@@ -8,6 +8,12 @@ export function joinNotes(earlier?: string | null, later?: string | null): strin
   return `\n\n${earlier}`.endsWith(`\n\n${later}`) ? earlier : `${earlier}\n\n${later}`;
 }
 
+/** What later meetings have put below `earlier` to make `joined`. Empty if that is not how it changed. */
+export function notesAddedTo(earlier: string, joined: string | null): string {
+  const start = earlier && `${earlier}\n\n`;
+  return joined?.startsWith(start) ? joined.slice(start.length) : '';
+}
+
 /** Joined notes can pass the limit, and editing them must not force a cut. */
 export const noteLimit = (current?: string | null) =>
   Math.max(MAX_NOTE_LENGTH, countCharacters(current ?? ''));

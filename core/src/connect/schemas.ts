@@ -38,6 +38,7 @@ export const ScanInput = z
     handle: scanned.optional(),
     showId: id.nullish(),
     note: connectionNote.nullish(),
+    tappedAt: z.iso.datetime().optional().describe('When a tag was tapped, if that was in the last 7 days'),
   })
   .refine(({ token, tagId }) => (token === undefined) !== (tagId === undefined), {
     error: 'Send either a token or a tag ID.',
@@ -89,10 +90,15 @@ export const MissedScan = z.object({
   person: Person,
   show: ShowSummary.nullable(),
   note: z.string().nullable(),
-  mutual: z.boolean(),
+  mutual: z.boolean().describe('They hold a missed scan of you too'),
+  connected: z.boolean().describe('You are connected already, as when only their scan arrived in time'),
   scannedAt: timestamp,
 });
 export type MissedScan = z.infer<typeof MissedScan>;
+
+/** Whether a missed scan can become a meeting with no fresh code. */
+export const canFinish = ({ mutual, connected }: Pick<MissedScan, 'mutual' | 'connected'>) =>
+  mutual || connected;
 
 /** `GET /blocks` */
 export const BlockedPerson = z.object({ person: Person, blockedAt: timestamp });

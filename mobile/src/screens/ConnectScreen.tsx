@@ -1,7 +1,8 @@
 /** Your code, the way to scan theirs, and whatever is unfinished between the two. */
+import { canFinish } from '@music-social/core';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MissedScans } from '../components/connect/MissedScans';
+import { MissedScans, ScanToFinish } from '../components/connect/MissedScans';
 import { MyCode } from '../components/connect/MyCode';
 import { Notices } from '../components/connect/Notices';
 import { PasteSheet } from '../components/connect/PasteSheet';
@@ -10,6 +11,7 @@ import { TagStatus } from '../components/tag/TagStatus';
 import { Button, Inline, Loaded, Screen, Skeleton, Text } from '../components/ui';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useInForeground } from '../hooks/useInForeground';
+import { useMissedScans } from '../hooks/useMissedScans';
 import { useMyCode } from '../hooks/useMyCode';
 import { useNotices } from '../hooks/useNotices';
 import { useTagListener } from '../hooks/useTagListener';
@@ -48,6 +50,9 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
     if (noticeId || scanId) body.current?.scrollTo({ y: 0, animated: false });
   }, [noticeId, scanId]);
 
+  const finishable = useMissedScans().find(canFinish);
+  const onConnected = (id: string) => onOpenConnection(id, true);
+
   // Your code takes the height that they leave.
   const short = useWindowDimensions().height < ROOMY_HEIGHT;
   const [inView, setInView] = useState(Infinity);
@@ -85,11 +90,12 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
       >
         <View>
           <View
-            style={[styles.news, Boolean(noticeId ?? scanId) && styles.apart]}
+            style={[styles.news, Boolean(noticeId ?? scanId ?? finishable) && styles.apart]}
             onLayout={({ nativeEvent: { layout } }) => setTaken(layout.height)}
           >
             <Notices folded={short} onOpenConnection={onOpenConnection} />
             <ScanQueue brief={short || Boolean(noticeId)} />
+            {finishable && !scanId && <ScanToFinish scan={finishable} onConnected={onConnected} />}
           </View>
           <Loaded
             query={{ ...keyQuery, currentData: code, error }}
@@ -99,7 +105,7 @@ export function ConnectScreen({ focused, onScan, onOpenTag, onOpenConnection }: 
           </Loaded>
         </View>
         <ScanBackAdvice />
-        <MissedScans onConnected={(id) => onOpenConnection(id, true)} />
+        <MissedScans onConnected={onConnected} />
         <Inline wrap>
           <Button
             title="Share My Link"

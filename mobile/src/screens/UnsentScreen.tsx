@@ -3,7 +3,7 @@ import { RetryMarker } from '../components/RetryMarker';
 import { Card, EmptyState, Screen, Text } from '../components/ui';
 import { useAppSelector } from '../store/hooks';
 import { selectOutbox } from '../store/outbox/slice';
-import { describeWrite } from '../store/outbox/writes';
+import { describeWrite, typedIn } from '../store/outbox/writes';
 
 export function UnsentScreen({ onBack }: { onBack(): void }) {
   const items = useAppSelector(selectOutbox);
@@ -14,9 +14,11 @@ export function UnsentScreen({ onBack }: { onBack(): void }) {
       )}
       {items.map((item) => {
         const name = describeWrite(item);
+        const typed = typedIn(item);
         return (
           <Card key={item.id}>
             <Text variant="label">{name}</Text>
+            {typed ? <Text selectable>{typed}</Text> : null}
             <RetryMarker item={{ ...item, delayed: true }} name={name} />
           </Card>
         );

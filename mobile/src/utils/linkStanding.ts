@@ -5,11 +5,11 @@ export type PersonLink = Exclude<Link, { kind: 'meetup' }>;
 /** What the phone can tell of a link with no signal. The server has the last word on a `usable` one. */
 export function linkStanding(
   link: PersonLink,
-  myHandle: string,
+  mine: { handle: string; tagId?: string },
   now: number,
 ): 'own' | 'bare' | 'expired' | 'usable' {
-  if (link.kind === 'tag') return 'usable';
-  if (link.handle === myHandle) return 'own';
+  if (link.kind === 'tag') return link.tagId === mine.tagId ? 'own' : 'usable';
+  if (link.handle === mine.handle) return 'own';
   const claims = readToken(link.token ?? '');
   if (!claims) return 'bare';
   return now < claims.expiresAt.getTime() ? 'usable' : 'expired';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { useDefaultShow } from '../../hooks/useDefaultShow';
 import { linkHoldChanged } from '../../store/device';
-import { scanWrite } from '../../store/features/connect';
+import { codeOf, scanWrite } from '../../store/features/connect';
 import { useAppDispatch, useMe } from '../../store/hooks';
 import { writeDiscarded } from '../../store/outbox/slice';
 import type { PersonLink } from '../../utils/linkStanding';
@@ -46,8 +46,7 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
 
   const save = form.handleSubmit(async ({ note }) => {
     setLeaving(false);
-    const code = link.kind === 'tag' ? { tagId: link.tagId } : { token: link.token, handle: link.handle };
-    const input = { ...code, showId: show?.id, note: note || undefined };
+    const input = { ...dispatch(codeOf(link)), showId: show?.id, note: note || undefined };
     const result = await dispatch(scanWrite.submit({ input, name }));
     if (result.state === 'sent') return onConnected(result.reply.id);
     if (result.state === 'queued') return onQueued();

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { usePeople } from '../../hooks/usePeople';
 import { asFailure } from '../../services/http';
 import { connectApi } from '../../store/features/connect';
+import { tagApi } from '../../store/features/tag';
 import { useAppSelector, useMe } from '../../store/hooks';
 import { linkStanding, type PersonLink } from '../../utils/linkStanding';
 import { ProfileCard } from '../profile/ProfileCard';
@@ -32,6 +33,7 @@ interface LinkSheetProps {
 export function LinkSheet(props: LinkSheetProps) {
   const { visible, link, onClose, onView } = props;
   const me = useMe();
+  const mine = { handle: me.handle, tagId: tagApi.endpoints.myTag.useQueryState().data?.tag?.tagId };
   // Judged once: a code that expires while you type is still sent, and becomes a missed scan.
   const [openedAt] = useState(Date.now);
   const clockOffset = useAppSelector((state) => state.device.clockOffset);
@@ -42,9 +44,10 @@ export function LinkSheet(props: LinkSheetProps) {
   const profile = unknown ? undefined : lookup.data;
   const known = usePeople().find(({ person }) => link.kind === 'profile' && person.handle === link.handle);
 
-  const judged = profile?.id === me.id ? 'own' : linkStanding(link, me.handle, openedAt + clockOffset);
+  const judged = profile?.id === me.id ? 'own' : linkStanding(link, mine, openedAt + clockOffset);
   // A handle that was just changed is unknown, yet its token still works.
-  const standing = unknown && (link.kind === 'tag' || judged !== 'usable') ? 'dead' : judged;
+  const standing =
+    unknown && judged !== 'own' && (link.kind === 'tag' || judged !== 'usable') ? 'dead' : judged;
   if (standing === 'usable') return <ConfirmSheet {...props} owner={profile ?? known?.person} />;
 
   const { title, advice } = REASONS[standing];
@@ -56,6 +59,9 @@ export function LinkSheet(props: LinkSheetProps) {
   return (
     <Sheet visible={visible} title={title} onClose={onClose} footer={footer}>
       <Text colour="secondary">{advice}</Text>
+      {!profile && link.kind === 'profile' && standing !== 'own' && (
+        <Text variant="heading">@{link.handle}</Text>
+      )}
       {profile && standing !== 'own' && <ProfileCard profile={profile} />}
     </Sheet>
   );

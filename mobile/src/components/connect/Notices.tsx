@@ -1,7 +1,8 @@
 /** Tells you who has just scanned you. It is no sheet, so your code stays in view for the rest of a group. */
-import type { Connection } from '@music-social/core';
+import { canFinish, type Connection } from '@music-social/core';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMissedScans } from '../../hooks/useMissedScans';
 import { useNotices } from '../../hooks/useNotices';
 import { announce } from '../../services/adapters/screenReader';
 import { toast } from '../../services/toasts';
@@ -146,16 +147,20 @@ export function Notices({ folded, onOpenConnection }: NoticesProps) {
   );
 }
 
-/** On the other tabs, leads to the notices. */
+/** On the other tabs, leads to the notices, and then to the missed scans that need only a tap. */
 export function NoticeStrip({ onOpen }: { onOpen(): void }) {
   const { colours } = useTheme();
   const notices = useNotices();
-  if (!notices.length) return null;
-  const message = counted(notices.length, 'new connection');
+  const finishable = useMissedScans().filter(canFinish);
+  const waiting = notices.length ? notices : finishable;
+  if (!waiting.length) return null;
+  const message = notices.length
+    ? counted(waiting.length, 'new connection')
+    : `${counted(waiting.length, 'scan')} to finish`;
   return (
     <Press label={message} onPress={onOpen} style={{ backgroundColor: colours.accentTint }}>
       <Inline style={styles.strip}>
-        <AvatarStack people={notices.slice(0, 3).map(({ person }) => person)} ring="accentTint" />
+        <AvatarStack people={waiting.slice(0, 3).map(({ person }) => person)} ring="accentTint" />
         <Text variant="label" colour="accent" maxFontSizeMultiplier={BAR_GROWTH}>
           {message}
         </Text>

@@ -11,16 +11,17 @@ export function PasteSheet({ visible, onClose }: { visible: boolean; onClose(): 
   const origin = useAppSelector(selectPublicOrigin);
   const [text, setText] = useState('');
   const [verdict, setVerdict] = useState<'ours' | 'foreign'>();
+  // Chat apps copy a whole message, with whatever was written around the link.
+  const link = text.split(/\s+/).find((word) => readLink(word, origin));
 
   function check() {
-    const ours = readLink(text, origin);
-    setVerdict(ours ? 'ours' : 'foreign');
-    if (ours) onClose();
+    setVerdict(link ? 'ours' : 'foreign');
+    if (link) onClose();
   }
 
   function open() {
-    if (verdict !== 'ours') return;
-    dispatch(linkOpened(text));
+    if (verdict !== 'ours' || !link) return;
+    dispatch(linkOpened(link));
     setText('');
     setVerdict(undefined);
   }
@@ -36,11 +37,7 @@ export function PasteSheet({ visible, onClose }: { visible: boolean; onClose(): 
       <Field
         label="Their link"
         hint="Ask them to tap Share My Link."
-        error={
-          verdict === 'foreign'
-            ? `That isn't a ${APP_NAME} link. Paste the whole link and nothing else.`
-            : undefined
-        }
+        error={verdict === 'foreign' ? `That isn't a ${APP_NAME} link. Paste the whole link.` : undefined}
         value={text}
         onChangeText={(typed) => {
           setText(typed);

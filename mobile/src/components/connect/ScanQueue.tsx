@@ -1,11 +1,13 @@
 /** Scans that have not reached the server, each with the time that its code has left. */
 import { MINUTE, readToken, SECOND } from '@music-social/core';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { type QueuedScan, scanWrite } from '../../store/features/connect';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type Queued, writeDiscarded } from '../../store/outbox/slice';
 import { space } from '../../theme';
+import { counted } from '../../utils/words';
 import { Badge, Button, Card, Column, Icon, Inline, Text } from '../ui';
 
 function Countdown({ until }: { until: Date }) {
@@ -58,10 +60,14 @@ function WaitingScan({
   );
 }
 
-/** With `brief`, only the scans, so that your code stays in view below. */
+/** Only the latest scan until asked, and with `brief` no heading, so that your code stays in view below. */
 export function ScanQueue({ brief }: { brief: boolean }) {
   const scans = useAppSelector(scanWrite.selectQueued);
-  if (!scans.length) return null;
+  const [unfoldedAt, setUnfoldedAt] = useState<string>();
+  const [latest, ...earlier] = [...scans].reverse();
+  if (!latest) return null;
+  // The next scan folds the list again.
+  const unfolded = unfoldedAt === latest.id;
   const waiting = scans.filter(({ refusal }) => !refusal);
   return (
     <Card style={brief ? styles.brief : styles.card}>
@@ -73,9 +79,22 @@ export function ScanQueue({ brief }: { brief: boolean }) {
           </Text>
         </Inline>
       )}
-      {scans.map((scan) => (
-        <WaitingScan key={scan.id} scan={scan} brief={brief} />
-      ))}
+      <Inline gap="xs">
+        <Column grow>
+          <WaitingScan scan={latest} brief={brief} />
+        </Column>
+        {earlier.length > 0 && (
+          <Button
+            title={unfolded ? 'Hide' : `+${earlier.length}`}
+            label={`${unfolded ? 'Hide' : 'Show'} ${counted(earlier.length, 'earlier scan')}`}
+            look="bare"
+            size="small"
+            style={styles.toggle}
+            onPress={() => setUnfoldedAt(unfolded ? undefined : latest.id)}
+          />
+        )}
+      </Inline>
+      {unfolded && earlier.map((scan) => <WaitingScan key={scan.id} scan={scan} brief={brief} />)}
     </Card>
   );
 }
@@ -94,5 +113,6 @@ export function ScanBackAdvice() {
 const styles = StyleSheet.create({
   card: { padding: 14 },
   brief: { paddingVertical: 6, paddingHorizontal: space.sm },
-  words: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+  toggle: { minWidth: 44, paddingHorizontal: 0, marginRight: -8 },
+  words: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
 });

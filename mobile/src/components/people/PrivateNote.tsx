@@ -11,6 +11,7 @@ export function PrivateNote({ connection: { id, person, note } }: { connection: 
   const unsent = useAppSelector(noteWrite.selectQueued).find(({ payload }) => payload.connectionId === id);
   // A refused note stays in view, so that its words can be corrected and sent again.
   const text = unsent?.payload.text ?? note ?? '';
+  const replaces = unsent?.payload.replaces ?? note ?? '';
 
   return (
     <Section title="Your private note">
@@ -44,7 +45,7 @@ export function PrivateNote({ connection: { id, person, note } }: { connection: 
         title={`Note about ${person.displayName}`}
         note={text}
         onSave={(next) =>
-          dispatch(noteWrite.submit({ connectionId: id, name: person.displayName, text: next }))
+          dispatch(noteWrite.submit({ connectionId: id, name: person.displayName, text: next, replaces }))
         }
         onClose={() => setEditing(false)}
       />

@@ -12,9 +12,10 @@ import {
 import { buzz } from '../../services/adapters/haptics';
 import { serverUrl } from '../../services/adapters/serverUrl';
 import { toast } from '../../services/toasts';
+import type { PersonLink } from '../../utils/linkStanding';
 import { api, PAGED } from '../api';
 import { callServer } from '../callServer';
-import { writeDiscarded } from '../outbox/slice';
+import { type Queued, writeDiscarded } from '../outbox/slice';
 import { defineWrite } from '../outbox/writes';
 import { onStreamEvent } from '../reactions';
 import { connectKeyReceived } from '../session';
@@ -64,24 +65,47 @@ export interface QueuedScan {
   name: string;
 }
 
+/** While a scan's own Confirm sheet is open, that tells the result. */
+function isOnSheet({ payload: { input } }: Queued<QueuedScan>, { device }: RootState): boolean {
+  return Boolean(device.openedLink?.includes(input.token ?? input.tagId ?? ''));
+}
+
 export const scanWrite = defineWrite<QueuedScan, Connection>({
   kind: 'scan',
   urgency: 'scan',
   request: ({ input }, id) => ({ method: 'POST', url: '/connections', data: { id, ...input } }),
   describe: ({ name }) => `Connect with ${name}`,
-  onSent(connection, _, { dispatch, getState }) {
+  onSent(connection, scan, { dispatch, getState }) {
     dispatch(connected(connection));
-    // While the Confirm sheet is open, it tells the result itself.
-    if (!getState().device.openedLink) toast(`You're connected with ${connection.person.displayName}.`);
+    if (!isOnSheet(scan, getState())) toast(`You're connected with ${connection.person.displayName}.`);
   },
-  onRefused(refusal, { id }, { dispatch, getState }) {
-    if (!getState().device.openedLink) toast(refusal.message, 'warning');
+  onRefused(refusal, scan, { dispatch, getState }) {
+    if (!isOnSheet(scan, getState())) {
+      if (refusal.fields?.showId) return dispatch(resendWithoutShow(scan));
+      toast(refusal.message, 'warning');
+    }
     if (refusal.status !== 410) return;
     // The server now holds the show and the note, as a missed scan.
-    dispatch(writeDiscarded(id));
+    dispatch(writeDiscarded(scan.id));
     dispatch(api.util.invalidateTags(['Notices']));
   },
 });
+
+/** A show that was postponed or deleted while the scan waited must not cost the connection. */
+const resendWithoutShow =
+  ({ id, payload }: Queued<QueuedScan>): Thunk =>
+  (dispatch) => {
+    void dispatch(scanWrite.submit({ ...payload, input: { ...payload.input, showId: null } }));
+    dispatch(writeDiscarded(id));
+  };
+
+/** What a link says to the server. A token carries its own time, and a tag has none. */
+export const codeOf =
+  (link: PersonLink): Thunk<QueuedScan['input']> =>
+  (_, getState) =>
+    link.kind === 'tag'
+      ? { tagId: link.tagId, tappedAt: new Date(Date.now() + getState().device.clockOffset).toISOString() }
+      : { token: link.token, handle: link.handle };
 
 type MissedScanChoice = { scanId: string; name: string };
 

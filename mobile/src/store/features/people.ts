@@ -2,8 +2,10 @@
 import {
   type Connection,
   type ConnectionRow,
+  joinNotes,
   type MeetingInput,
   MINUTE,
+  notesAddedTo,
   type Page,
 } from '@music-social/core';
 import { createSelector, original } from '@reduxjs/toolkit';
@@ -74,6 +76,16 @@ export function dropRow(pages: Page<ConnectionRow>[], personId: string): void {
 const cacheDetail = (connection: Connection) =>
   peopleApi.util.upsertQueryEntries([{ endpointName: 'connection', arg: connection.id, value: connection }]);
 
+/** An unsent edit replaces the whole note, so it must take in what a scan has added since it was typed. */
+const updateUnsentNote =
+  ({ id, note }: Connection): Thunk =>
+  (dispatch, getState) => {
+    const edit = noteWrite.selectQueued(getState()).find(({ key }) => key === id)?.payload;
+    if (edit?.replaces === undefined) return;
+    const text = joinNotes(edit.text, notesAddedTo(edit.replaces, note)) ?? '';
+    if (text !== edit.text) void dispatch(noteWrite.submit({ ...edit, text, replaces: note ?? '' }));
+  };
+
 /** Puts a new or changed connection in the list and the detail cache. */
 export const connectionReceived =
   (connection: Connection): Thunk =>
@@ -83,6 +95,7 @@ export const connectionReceived =
     const now = Date.now() + getState().device.clockOffset;
     const justMet = meetings.some(({ metAt }) => now - Date.parse(metAt) < MINUTE);
     dispatch(cacheDetail(connection));
+    dispatch(updateUnsentNote(connection));
     dispatch(
       editPeople((pages) => {
         for (const { items } of justMet ? [] : pages) {
@@ -96,7 +109,15 @@ export const connectionReceived =
     dispatch(api.util.invalidateTags(['Journal']));
   };
 
-export const noteWrite = defineWrite<{ connectionId: string; name: string; text: string }, Connection>({
+interface NoteEdit {
+  connectionId: string;
+  name: string;
+  text: string;
+  /** The server's note as the phone knew it when this was typed. */
+  replaces?: string;
+}
+
+export const noteWrite = defineWrite<NoteEdit, Connection>({
   kind: 'note',
   key: ({ connectionId }) => connectionId,
   request: ({ connectionId, text }) => ({
@@ -105,6 +126,7 @@ export const noteWrite = defineWrite<{ connectionId: string; name: string; text:
     data: { text },
   }),
   describe: ({ name }) => `Note about ${name}`,
+  typed: ({ text }) => text,
   onSent: (connection, _item, { dispatch }) => dispatch(cacheDetail(connection)),
 });
 

@@ -41,6 +41,7 @@ export const visitorNoteWrite = defineWrite<{ visitorId: string; name: string; t
   key: ({ visitorId }) => visitorId,
   request: ({ visitorId, text }) => ({ method: 'PUT', url: `/visitors/${visitorId}/note`, data: { text } }),
   describe: ({ name }) => `Note about ${name}`,
+  typed: ({ text }) => text,
   onSent: (_reply, { payload }, { dispatch }) =>
     dispatch(
       visitorsApi.util.updateQueryData('visitors', undefined, ({ pages }) => {

@@ -19,6 +19,8 @@ interface WriteKind<Payload = unknown, Reply = unknown> {
   request(payload: Payload, id: string): HttpRequest;
   /** Names the write in the list of unsent items: "Message to Sam". */
   describe(payload: Payload): string;
+  /** The person's own words, shown in that list so that a refusal never costs them. */
+  typed?(payload: Payload): string | null | undefined;
   /** Puts the reply in the cache. Runs just before the item leaves the queue. */
   onSent?(reply: Reply, item: Queued<Payload>, store: StoreAccess): void;
   /** Shows the refusal. Without it, a toast does. The item stays queued until it is discarded. */
@@ -33,6 +35,8 @@ export const WRITE_KINDS = new Map<string, WriteKind>();
 
 export const describeWrite = (item: Queued) =>
   WRITE_KINDS.get(item.kind)?.describe(item.payload) ?? 'A change';
+
+export const typedIn = (item: Queued) => WRITE_KINDS.get(item.kind)?.typed?.(item.payload);
 
 export function defineWrite<Payload, Reply = unknown>(write: WriteKind<Payload, Reply>) {
   WRITE_KINDS.set(write.kind, write);

@@ -1,5 +1,5 @@
 /** Scans that reached the server after their token expired. They keep the show and note for a later connection. */
-import { DAY, type Person, type TokenClaims } from '@music-social/core';
+import { canFinish, DAY, type Person, type TokenClaims } from '@music-social/core';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
@@ -12,7 +12,7 @@ import { person } from './queries';
 
 const KEPT_FOR = 7 * DAY;
 
-/** A member's missed scans, each with whether the other person holds one of them too. */
+/** A member's missed scans. One can be finished if it is `mutual`, or if the pair is `connected` already. */
 export const missedScansOf = (db: Db, scannerId: string, now: Date) =>
   db
     .selectFrom('missed_scans as mine')
@@ -23,6 +23,8 @@ export const missedScansOf = (db: Db, scannerId: string, now: Date) =>
       'mine.owner_id',
       sql<boolean>`exists (select from missed_scans theirs where theirs.scanner_id = mine.owner_id
         and theirs.owner_id = mine.scanner_id and theirs.lapses_at > ${now})`.as('mutual'),
+      sql<boolean>`exists (select from edges
+        where member_id = mine.scanner_id and peer_id = mine.owner_id)`.as('connected'),
     ]);
 
 interface ExpiredScan {
@@ -34,11 +36,11 @@ interface ExpiredScan {
   note?: string | null;
 }
 
-/** Resolves to the person whose code it was. */
+/** Resolves to the person whose code it was, and whether the scan can be finished with no fresh code. */
 export async function keepMissedScan(
   { db, clock, events }: Services,
   { id = randomUUID(), scannerId, ownerId, claims, showId, note }: ExpiredScan,
-): Promise<Person> {
+): Promise<{ person: Person; finishable: boolean }> {
   const now = clock.now();
   const owner = await inTransaction(db, async (trx) => {
     if (!(await lockPair(trx, scannerId, ownerId)) || (await isBarred(trx, ownerId, scannerId, claims))) {
@@ -73,7 +75,7 @@ export async function keepMissedScan(
     }
     return trx.selectFrom('users').select(person).where('id', '=', ownerId).executeTakeFirstOrThrow();
   });
-  const theirs = await missedScansOf(db, ownerId, now).where('owner_id', '=', scannerId).executeTakeFirst();
-  if (theirs?.mutual) events.publish([ownerId], 'missedScan', { personId: scannerId });
-  return owner.person;
+  const kept = await missedScansOf(db, scannerId, now).where('owner_id', '=', ownerId).executeTakeFirst();
+  if (kept?.mutual) events.publish([ownerId], 'missedScan', { personId: scannerId });
+  return { person: owner.person, finishable: kept !== undefined && canFinish(kept) };
 }

@@ -1,9 +1,10 @@
 /** What a scan or tap leads to. */
-import { OWN_CODE, type ScanInput } from '@music-social/core';
+import { DAY, OWN_CODE, type ScanInput } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { idInUse, Refusal } from '../../http/errors';
 import type { Services } from '../../services';
+import { later } from '../../time/clock';
 import { couldNotConnect, isBarred } from './access';
 import { type Connected, connectPair } from './connectPair';
 import { keepMissedScan } from './missedScans';
@@ -27,6 +28,12 @@ export async function earlierResult(db: Db, scannerId: string, id: string): Prom
   return { created: meeting.created, connection: meeting.connection };
 }
 
+/** A tag never expires, so its tap may wait days for signal. The phone's word is taken for the last week. */
+function timeOfTap({ tappedAt }: ScanInput, now: Date): Date {
+  const stated = new Date(tappedAt ?? now);
+  return stated < now && stated > later(now, -7 * DAY) ? stated : now;
+}
+
 export async function scan(services: Services, scannerId: string, input: ScanInput): Promise<Connected> {
   const { db, clock } = services;
   const { id, showId, note } = input;
@@ -36,7 +43,8 @@ export async function scan(services: Services, scannerId: string, input: ScanInp
   if (code.state === 'live' && code.ownerId !== scannerId && !badShow) {
     const { ownerId, method, claims } = code;
     const meeting = { id, scannerId, ownerId, method, claims, showId, chooserId: scannerId };
-    const connected = await connectPair(services, { ...meeting, scannerNote: note });
+    const metAt = method === 'nfc' ? timeOfTap(input, clock.now()) : undefined;
+    const connected = await connectPair(services, { ...meeting, metAt, scannerNote: note });
     if (connected) return connected;
   }
 
@@ -49,13 +57,13 @@ export async function scan(services: Services, scannerId: string, input: ScanInp
   if (code.ownerId === scannerId) throw new Refusal(400, 'own_code', OWN_CODE);
   if (code.state === 'live') throw badShow || couldNotConnect();
 
-  const person = await keepMissedScan(services, {
+  const { person, finishable } = await keepMissedScan(services, {
     ...code,
     id,
     scannerId,
     showId: badShow ? null : showId,
     note,
   });
-  const message = `${person.displayName}'s code has expired. Ask them for a fresh one.`;
-  throw new Refusal(410, 'code_expired', message, { person });
+  const advice = finishable ? 'You can still finish on the Connect tab.' : 'Ask them for a fresh one.';
+  throw new Refusal(410, 'code_expired', `${person.displayName}'s code has expired. ${advice}`, { person });
 }

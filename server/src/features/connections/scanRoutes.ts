@@ -1,4 +1,5 @@
 import {
+  canFinish,
   ConnectCode,
   Connection,
   ConnectKey,
@@ -96,7 +97,15 @@ export const scanRoutes: Routes = (app, services) => {
               join venues v on v.id = s.venue_id where s.id = mine.show_id)`.as('show'),
           ]),
         { time: 'mine.scanned_at', id: 'mine.id', cursor: query.cursor },
-        ({ id, person, show, note, mutual }, scannedAt) => ({ id, person, show, note, mutual, scannedAt }),
+        ({ id, person, show, note, mutual, connected }, scannedAt) => ({
+          id,
+          person,
+          show,
+          note,
+          mutual,
+          connected,
+          scannedAt,
+        }),
       ),
   );
 
@@ -104,7 +113,7 @@ export const scanRoutes: Routes = (app, services) => {
     '/missed-scans/:id/connect',
     {
       schema: {
-        summary: 'Connect with someone who also holds a missed scan of you',
+        summary: 'Finish a missed scan of someone who holds one of you, or is already a connection',
         params: idParams,
         response: { 201: Connection },
       },
@@ -122,7 +131,7 @@ export const scanRoutes: Routes = (app, services) => {
         if (!earlier) throw notFound('scan');
         return reply.code(201).send(earlier.connection);
       }
-      if (!missed.mutual) throw forbidden('Ask them for a fresh code, or have them scan yours.');
+      if (!canFinish(missed)) throw forbidden('Ask them for a fresh code, or have them scan yours.');
       const connected = await connectPair(services, {
         id,
         scannerId: userId,

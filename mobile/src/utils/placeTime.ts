@@ -28,7 +28,12 @@ export function zoneLabel({ startsAt, timeZone }: PlaceSpan): string | undefined
   return zoneName(timeZone);
 }
 
-export const zoneName = (timeZone: string) => `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+export function zoneName(timeZone: string): string {
+  // Zones at sea, where festival cruises go, are named with their sign reversed.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === '+' ? '-' : '+'}${hours}`;
+  return `${timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+}
 
 /** `21:00`, `21:00–01:00`, or `14:00 to Sun 31 Oct, 23:00` when the end is on a later day. */
 export function hoursLabel({ startsAt, endsAt }: PlaceSpan): string {

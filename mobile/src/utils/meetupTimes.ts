@@ -9,6 +9,7 @@ import {
   type Show,
   venueDate,
   venueNow,
+  venueOffset,
 } from '@music-social/core';
 
 const QUARTER = 15 * MINUTE;
@@ -33,13 +34,17 @@ export function suggestedTimes(now: string, showStart?: string) {
   return { startsAt: write(start), endsAt: write(start + HOUR) };
 }
 
+/** The clocks can change during a festival. The later of its two readings is never in the past. */
+const latestNow = (startsAt: string, endsAt: string | null, now: number) =>
+  venueNow(endsAt && venueOffset(endsAt) > venueOffset(startsAt) ? endsAt : startsAt, now);
+
 /** What a meetup at a show starts from. */
-export const meetupAt = ({ id, lat, lng, venueName, startsAt }: Show, now: number) => ({
+export const meetupAt = ({ id, lat, lng, venueName, startsAt, endsAt }: Show, now: number) => ({
   showId: id,
   lat,
   lng,
   placeLabel: venueName,
-  ...suggestedTimes(venueNow(startsAt, now), startsAt),
+  ...suggestedTimes(latestNow(startsAt, endsAt, now), startsAt),
 });
 
 /** Dates an end by its clock: after a start at 23:00, 07:00 is the next morning, and 22:00 is a slip. */

@@ -6,6 +6,16 @@ const set = (id, start, end?) => ({
   endsAt: end ? `2020-03-${end}:00+01:00` : null,
 });
 
+const listAt = (now, shows) =>
+  underDayHeadings(shows, Date.parse(`2020-03-${now}+01:00`))
+    .map(({ show, heading }) => show?.id ?? `${heading.title}:`)
+    .join(' ');
+
+test('in the small hours, the coming day lies between tonight and tomorrow', () => {
+  const shows = [set('late', '07T03:00'), set('matinee', '07T15:00'), set('closing', '08T20:00')];
+  expect(listAt('07T01:00', shows)).toBe('Tonight: late Later today: matinee Tomorrow: closing');
+});
+
 test('headings keep their order when finished sets lie among running ones', () => {
   const shows = [
     set('festival', '05T12:00', '08T23:00'),
@@ -17,8 +27,7 @@ test('headings keep their order when finished sets lie among running ones', () =
     set('breakfast', '07T06:00'),
     set('closing', '08T20:00'),
   ];
-  const entries = underDayHeadings(shows, Date.parse('2020-03-06T20:00+01:00'));
-  expect(entries.map(({ show, heading }) => show?.id ?? `${heading.title}:`).join(' ')).toBe(
+  expect(listAt('06T20:00', shows)).toBe(
     'Thu 5 Mar 2020: festival Fri 6 Mar 2020: finished long short Tonight: running late ' +
       'Tomorrow: breakfast Sun 8 Mar 2020: closing',
   );

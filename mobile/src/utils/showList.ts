@@ -47,12 +47,15 @@ export interface DayHeading {
 function headingsAt(wallNow: string) {
   const { until } = nightSpan('tonight', wallNow);
   const tonight = { title: 'Tonight', date: dayLabel(nightOf(wallNow)) };
+  const today = { title: 'Later today', date: dayLabel(wallNow) };
   const tomorrow = shiftDate(venueDate(wallNow), 1);
   const ofDate = remembering((date): DayHeading =>
     date === tomorrow ? { title: 'Tomorrow', date: dayLabel(date) } : { title: dayLabel(date) },
   );
-  return (startsAt: string, ahead: boolean) =>
-    ahead && startsAt < until ? tonight : ofDate(venueDate(startsAt));
+  return (startsAt: string, ahead: boolean) => {
+    if (ahead && startsAt < until) return tonight;
+    return ahead && startsAt < tomorrow ? today : ofDate(venueDate(startsAt));
+  };
 }
 
 function remembering<Value>(make: (key: string) => Value) {

@@ -64,6 +64,16 @@ test('with the camera denied, Scan gives way to Settings and your code still con
   await connect(ben, ana);
   await screen.findByText('Ben connected with you');
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+
+  const page = await ok(server.get((await ok(ana.get('/connect/code'))).url));
+  const [, pass] = /name="pass" value="(.*?)"/.exec(page);
+  const form = { owner: ana.id, pass, visitorName: 'Vic', visitorEmail: `vic.${ana.email}` };
+  await fetch(`${server.url}/pending`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: String(new URLSearchParams(form)),
+  });
+  await screen.findByText('Vic left their details. Find them in People.');
   await tap('People');
   await waitFor(() => expect(light()).toEqual([0.3, 0]));
 });
@@ -128,6 +138,7 @@ test('with no signal your own tag is known, and a long queue folds to its latest
   const rows = [];
   for (const owner of [await server.signUp('Ben'), await server.signUp('Cem')]) {
     open((await ok(owner.get('/connect/code'))).url);
+    await type('Private note', `About ${owner.displayName}`);
     await tap('Save');
     rows.unshift(`Connect with @${owner.handle}`);
     await waitFor(() => expect(store.getState().device.openedLink).toBeNull());
@@ -136,6 +147,8 @@ test('with no signal your own tag is known, and a long queue folds to its latest
   expect(shown()).toEqual(rows.slice(0, 1));
   await tap('Show 1 earlier scan');
   expect(shown()).toEqual(rows);
+  await tap(/2 waiting to send/);
+  expect(await screen.findByText('About Ben')).toBeOnTheScreen();
 });
 
 test('a link that arrives over another sheet opens at once, and that sheet returns as it was', async () => {

@@ -75,6 +75,7 @@ export const scanWrite = defineWrite<QueuedScan, Connection>({
   urgency: 'scan',
   request: ({ input }, id) => ({ method: 'POST', url: '/connections', data: { id, ...input } }),
   describe: ({ name }) => `Connect with ${name}`,
+  typed: ({ input }) => input.note,
   onSent(connection, scan, { dispatch, getState }) {
     dispatch(connected(connection));
     if (!isOnSheet(scan, getState())) toast(`You're connected with ${connection.person.displayName}.`);

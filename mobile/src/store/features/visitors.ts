@@ -1,6 +1,9 @@
 /** People waiting to join who left their details on your page, and pages on which your own address was left. */
 import type { Claim, Connection, Page, WaitingVisitor } from '@music-social/core';
-import { api, PAGED } from '../api';
+import { buzz } from '../../services/adapters/haptics';
+import { toast } from '../../services/toasts';
+import { isolated } from '../../utils/words';
+import { api, itemsOf, PAGED } from '../api';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
 import { connectionReceived } from './people';
@@ -49,6 +52,14 @@ export const visitorNoteWrite = defineWrite<{ visitorId: string; name: string; t
         if (visitor) visitor.note = payload.text || null;
       }),
     ),
+});
+
+// Tells someone who is still holding out their code that it worked. A stranger with a bare link stays quiet.
+onStreamEvent('visitor', ({ visitor }, { getState }) => {
+  const known = itemsOf(visitorsApi.endpoints.visitors.select()(getState()).data);
+  if (!visitor?.kept || known.some(({ id }) => id === visitor.id)) return;
+  buzz('success');
+  toast(`${isolated(visitor.name)} left their details. Find them in People.`);
 });
 
 for (const name of ['visitor', 'claim'] as const)

@@ -23,3 +23,5 @@ export const ErrorBody = z.object({
   fields: z.record(z.string(), z.string()).optional(),
 });
 export type ErrorBody = z.infer<typeof ErrorBody>;
+
+export const flag = z.stringbool({ error: 'Use true or false.' }).optional();

@@ -205,7 +205,8 @@ describe('a missed scan', () => {
     const { id: connectionId } = await connect(ben, ana);
     const id = await miss(ana, ben, { showId: show.id, note: 'Red hat' });
     expect(await itemsOf(ana, '/missed-scans')).toMatchObject([{ id, mutual: false, connected: true }]);
-    expect(await ok(ana.post(`/missed-scans/${id}/connect`))).toMatchObject({
+    expect((await ana.post(`/missed-scans/${id}/connect`)).status).toBe(403);
+    expect(await ok(ana.post(`/missed-scans/${id}/connect?orConnected=true`))).toMatchObject({
       id: connectionId,
       shows: [{ id: show.id }],
       note: 'Red hat',

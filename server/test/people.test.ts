@@ -129,6 +129,21 @@ describe('Remove', () => {
     expect(await itemsOf(ana, '/ended-connections')).toEqual([]);
   });
 
+  test("that waited for signal yields to the remover's later scan, and to nobody's earlier one", async () => {
+    const [ana, ben] = await pair();
+    const { id } = await connect(ana, ben);
+    const before = await tokenOf(ben);
+    server.clock.advance(2 * MINUTE);
+    const chosenAt = server.clock.now().toISOString();
+    const [after, hers] = [await tokenOf(ben), await tokenOf(ana)];
+    server.clock.advance(2 * MINUTE);
+    await ok(ana.delete(`/connections/${id}?chosenAt=${chosenAt}`));
+
+    expect((await ben.post('/connections', { token: hers })).status).toBe(403);
+    expect((await ana.post('/connections', { token: before })).status).toBe(403);
+    expect((await ana.post('/connections', { token: after })).status).toBe(201);
+  });
+
   test("is not undone by a retry of the remover's own scan", async () => {
     const [ana, ben] = await pair();
     const scan = { id: randomUUID(), tagId: await linkTag(ben) };

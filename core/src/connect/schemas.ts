@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Person, Profile } from '../accounts';
-import { ErrorBody, id, pageQuery } from '../http';
+import { ErrorBody, flag, id, pageQuery } from '../http';
 import { ShowSummary } from '../shows';
 import { paragraph, searchText } from '../text';
 import { timestamp } from '../time';
@@ -136,3 +136,13 @@ export interface ConnectionEvents {
   /** Both people now hold an expired scan of the other. */
   missedScan: { personId: string };
 }
+
+export const FinishScanQuery = z.object({
+  orConnected: flag.describe(
+    'Also accept a scan of someone who is a connection already, as one more meeting',
+  ),
+});
+
+export const RemovalQuery = z.object({
+  chosenAt: z.iso.datetime().optional().describe('When Remove was pressed, if that was in the last 7 days'),
+});

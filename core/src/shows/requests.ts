@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { artistName } from '../accounts';
 import { cityId } from '../cities';
 import { latitude, longitude } from '../geo';
-import { id, pageQuery } from '../http';
+import { flag, id, pageQuery } from '../http';
 import { line, searchText } from '../text';
 import { placeTime } from '../time';
 import { hasOffset } from './schedule';
@@ -53,7 +53,6 @@ export type AttendanceInput = z.infer<typeof AttendanceInput>;
 
 const NOT_A_DATE = 'Enter a date like 2027-10-31.';
 const date = z.iso.date({ error: NOT_A_DATE }).refine((text) => text > '1000' && text < '9999', NOT_A_DATE);
-const flag = z.stringbool({ error: 'Use true or false.' }).optional();
 
 export const ShowsQuery = pageQuery
   .extend({

@@ -38,3 +38,6 @@ export const {
   linkHoldChanged,
   linkHandled,
 } = deviceSlice.actions;
+
+export const serverNow = ({ device }: { device: { clockOffset: number } }) =>
+  new Date(Date.now() + device.clockOffset);

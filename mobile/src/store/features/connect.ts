@@ -15,6 +15,7 @@ import { toast } from '../../services/toasts';
 import type { PersonLink } from '../../utils/linkStanding';
 import { api, PAGED } from '../api';
 import { callServer } from '../callServer';
+import { serverNow } from '../device';
 import { type Queued, writeDiscarded } from '../outbox/slice';
 import { defineWrite } from '../outbox/writes';
 import { onStreamEvent } from '../reactions';
@@ -105,7 +106,7 @@ export const codeOf =
   (link: PersonLink): Thunk<QueuedScan['input']> =>
   (_, getState) =>
     link.kind === 'tag'
-      ? { tagId: link.tagId, tappedAt: new Date(Date.now() + getState().device.clockOffset).toISOString() }
+      ? { tagId: link.tagId, tappedAt: serverNow(getState()).toISOString() }
       : { token: link.token, handle: link.handle };
 
 type MissedScanChoice = { scanId: string; name: string };
@@ -126,7 +127,7 @@ export const connectMissedScan = defineWrite<MissedScanChoice, Connection>({
   kind: 'connectMissedScan',
   urgency: 'scan',
   key: ({ scanId }) => scanId,
-  request: ({ scanId }) => ({ method: 'POST', url: `/missed-scans/${scanId}/connect` }),
+  request: ({ scanId }) => ({ method: 'POST', url: `/missed-scans/${scanId}/connect?orConnected=true` }),
   describe: ({ name }) => `Connect with ${name}`,
   onSent(connection, { payload }, { dispatch }) {
     dispatch(dropMissedScan(payload.scanId));

@@ -2,6 +2,7 @@
 import type { Person } from '@music-social/core';
 import { createAction, createSelector } from '@reduxjs/toolkit';
 import { api, itemsOf, TOPICS } from '../api';
+import { serverNow } from '../device';
 import { forget } from '../offlineCache';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
@@ -21,14 +22,14 @@ export const partingChosen = createAction<Parting>('people/partingChosen');
 /** The server has ended a connection, at either person's wish. Features erase what they cached of it. */
 export const connectionEnded = createAction<{ id?: string; personId: string }>('people/connectionEnded');
 
-export const partingWrite = defineWrite<Parting>({
+export const partingWrite = defineWrite<Parting & { chosenAt?: string }>({
   kind: 'parting',
   urgency: 'safety',
   key: ({ action, person }) => `${action} ${person.id}`,
-  request: ({ action, person, connectionId }) =>
+  request: ({ action, person, connectionId, chosenAt }) =>
     action === 'block'
       ? { method: 'PUT', url: `/blocks/${person.id}` }
-      : { method: 'DELETE', url: `/connections/${connectionId}` },
+      : { method: 'DELETE', url: `/connections/${connectionId}`, params: { chosenAt } },
   describe: ({ action, person }) => `${action === 'block' ? 'Block' : 'Remove'} ${person.displayName}`,
   onSent: (_reply, { payload }, { dispatch }) =>
     dispatch(connectionEnded({ id: payload.connectionId, personId: payload.person.id })),
@@ -56,7 +57,9 @@ export const partWith =
   (dispatch, getState) => {
     const listed = selectPeople(getState()).find(({ person }) => person.id === parting.person.id);
     const connectionId = parting.connectionId ?? listed?.id;
-    void dispatch(partingWrite.submit({ ...parting, connectionId }));
+    void dispatch(
+      partingWrite.submit({ ...parting, connectionId, chosenAt: serverNow(getState()).toISOString() }),
+    );
     if (connectionId) for (const cache of ['connection', 'thread']) dispatch(forget(cache, connectionId));
     dispatch(partingChosen(parting));
   };

@@ -10,6 +10,7 @@ import {
 } from '@music-social/core';
 import { createSelector, original } from '@reduxjs/toolkit';
 import { api } from '../api';
+import { serverNow } from '../device';
 import { longList } from '../longList';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
@@ -92,7 +93,7 @@ export const connectionReceived =
   (dispatch, getState) => {
     const { id, person, sharedArtists, shows, meetings } = connection;
     const row = { id, person, sharedArtistCount: sharedArtists.length, lastShow: shows[0] ?? null };
-    const now = Date.now() + getState().device.clockOffset;
+    const now = serverNow(getState()).getTime();
     const justMet = meetings.some(({ metAt }) => now - Date.parse(metAt) < MINUTE);
     dispatch(cacheDetail(connection));
     dispatch(updateUnsentNote(connection));

@@ -94,6 +94,8 @@ create table removals (
   removed_id uuid not null references users on delete cascade,
   connection_id uuid not null,
   removed_at timestamptz(3) not null,
+  -- Earlier, if it waited for signal. The remover's own scans count as fresh from then.
+  chosen_at timestamptz(3),
   -- The edition of the remover's codes from then on.
   code_edition integer not null,
   primary key (remover_id, removed_id)

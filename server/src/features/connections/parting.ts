@@ -48,7 +48,12 @@ async function findPeer(db: Db, memberId: string, id: string) {
 }
 
 /** Also counts when the other side removed or blocked first, so that each person's removal sticks. */
-export async function remove(services: Services, memberId: string, id: string): Promise<void> {
+export async function remove(
+  services: Services,
+  memberId: string,
+  id: string,
+  chosenAt: Date,
+): Promise<void> {
   const announce = await inTransaction(services.db, async (trx) => {
     const peerId = await findPeer(trx, memberId, id);
     if (peerId === undefined) throw notFound('connection');
@@ -74,6 +79,7 @@ export async function remove(services: Services, memberId: string, id: string): 
         removed_id: peerId,
         connection_id: id,
         removed_at: services.clock.now(),
+        chosen_at: chosenAt,
         code_edition,
       })
       .onConflict((repeated) => repeated.doNothing())

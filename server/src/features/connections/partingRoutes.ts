@@ -6,11 +6,13 @@ import {
   noContent,
   pageOf,
   pageQuery,
+  RemovalQuery,
 } from '@music-social/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { invalidField } from '../../http/errors';
 import type { Routes } from '../../http/routes';
+import { statedTime } from '../../time/clock';
 import { endedSince } from './access';
 import { newestFirst } from './newestFirst';
 import { block, remove, unblock } from './parting';
@@ -24,10 +26,15 @@ export const partingRoutes: Routes = (app, services) => {
   app.delete(
     '/connections/:id',
     {
-      schema: { summary: 'Remove a connection and its chat', params: idParams, response: { 204: noContent } },
+      schema: {
+        summary: 'Remove a connection and its chat',
+        params: idParams,
+        querystring: RemovalQuery,
+        response: { 204: noContent },
+      },
     },
-    async ({ session, params }, reply) => {
-      await remove(services, session.userId, params.id);
+    async ({ session, params, query }, reply) => {
+      await remove(services, session.userId, params.id, statedTime(query.chosenAt, clock.now()));
       return reply.code(204).send();
     },
   );

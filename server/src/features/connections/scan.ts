@@ -1,10 +1,10 @@
 /** What a scan or tap leads to. */
-import { DAY, OWN_CODE, type ScanInput } from '@music-social/core';
+import { OWN_CODE, type ScanInput } from '@music-social/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { idInUse, Refusal } from '../../http/errors';
 import type { Services } from '../../services';
-import { later } from '../../time/clock';
+import { statedTime } from '../../time/clock';
 import { couldNotConnect, isBarred } from './access';
 import { type Connected, connectPair } from './connectPair';
 import { keepMissedScan } from './missedScans';
@@ -28,12 +28,6 @@ export async function earlierResult(db: Db, scannerId: string, id: string): Prom
   return { created: meeting.created, connection: meeting.connection };
 }
 
-/** A tag never expires, so its tap may wait days for signal. The phone's word is taken for the last week. */
-function timeOfTap({ tappedAt }: ScanInput, now: Date): Date {
-  const stated = new Date(tappedAt ?? now);
-  return stated < now && stated > later(now, -7 * DAY) ? stated : now;
-}
-
 export async function scan(services: Services, scannerId: string, input: ScanInput): Promise<Connected> {
   const { db, clock } = services;
   const { id, showId, note } = input;
@@ -43,7 +37,7 @@ export async function scan(services: Services, scannerId: string, input: ScanInp
   if (code.state === 'live' && code.ownerId !== scannerId && !badShow) {
     const { ownerId, method, claims } = code;
     const meeting = { id, scannerId, ownerId, method, claims, showId, chooserId: scannerId };
-    const metAt = method === 'nfc' ? timeOfTap(input, clock.now()) : undefined;
+    const metAt = method === 'nfc' ? statedTime(input.tappedAt, clock.now()) : undefined;
     const connected = await connectPair(services, { ...meeting, metAt, scannerNote: note });
     if (connected) return connected;
   }

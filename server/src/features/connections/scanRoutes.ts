@@ -1,10 +1,10 @@
 import {
-  canFinish,
   ConnectCode,
   Connection,
   ConnectKey,
   deriveToken,
   ExpiredScan,
+  FinishScanQuery,
   idParams,
   MissedScan,
   noContent,
@@ -113,12 +113,13 @@ export const scanRoutes: Routes = (app, services) => {
     '/missed-scans/:id/connect',
     {
       schema: {
-        summary: 'Finish a missed scan of someone who holds one of you, or is already a connection',
+        summary: 'Finish a missed scan of someone who holds one of you',
         params: idParams,
+        querystring: FinishScanQuery,
         response: { 201: Connection },
       },
     },
-    async ({ session: { userId }, params: { id } }, reply) => {
+    async ({ session: { userId }, params: { id }, query }, reply) => {
       const missed = await missedScansOf(db, userId, clock.now())
         .select(['scanned_at', 'code_edition'])
         .where('mine.id', '=', id)
@@ -131,7 +132,8 @@ export const scanRoutes: Routes = (app, services) => {
         if (!earlier) throw notFound('scan');
         return reply.code(201).send(earlier.connection);
       }
-      if (!canFinish(missed)) throw forbidden('Ask them for a fresh code, or have them scan yours.');
+      if (!missed.mutual && !(query.orConnected && missed.connected))
+        throw forbidden('Ask them for a fresh code, or have them scan yours.');
       const connected = await connectPair(services, {
         id,
         scannerId: userId,

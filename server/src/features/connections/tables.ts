@@ -36,6 +36,7 @@ export interface ConnectionTables {
     removed_id: string;
     connection_id: string;
     removed_at: Date;
+    chosen_at: Date | null;
     code_edition: number;
   };
   missed_scans: {

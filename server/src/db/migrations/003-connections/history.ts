@@ -5,7 +5,8 @@ create function is_barred(owner uuid, scanner uuid, issued_at timestamptz, editi
 returns boolean language plpgsql stable as $$
 begin
   return blocked_pair(owner, scanner) or exists (
-    select from removals r, date_trunc('minute', r.removed_at) removal_minute
+    select from removals r,
+      date_trunc('minute', least(r.removed_at, case when r.remover_id = scanner then r.chosen_at end)) removal_minute
     where (r.remover_id, r.removed_id) in ((owner, scanner), (scanner, owner)) and (
       issued_at < removal_minute
       or r.remover_id = owner and (issued_at is null

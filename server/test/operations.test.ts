@@ -91,6 +91,20 @@ test('logs are JSON with no token, code, address or text, even from a failure', 
     expect(text).not.toContain(secret);
 });
 
+test('codes that could not be sent do not use up the limit', async () => {
+  const { port, release } = await reservePort();
+  await release();
+  const mailer = createMailer(
+    { ...services.config, smtpUrl: `smtp://127.0.0.1:${port}` },
+    createLog('silent'),
+  );
+  const outage = await appWith({}, { mailer });
+  const body = { email: 'patient@example.com' };
+  for (let tries = 0; tries < 8; tries++)
+    expect((await outage.inject({ method: 'POST', url: '/auth/code', body })).statusCode).toBe(503);
+  expect((await server.post('/auth/code', body)).status).toBe(204);
+});
+
 test('the log says why the mail server was not reached, and not whom the mail was for', async () => {
   const { port, release } = await reservePort();
   await release();

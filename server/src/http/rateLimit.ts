@@ -56,3 +56,13 @@ export async function forgive(db: Db, limits: RateLimit[], subject: string): Pro
   const keys = limits.map((limit) => keyOf(limit, subject));
   await db.deleteFrom('rate_limits').where('key', 'in', keys).execute();
 }
+
+/** Gives back one use. */
+export async function refund(db: Db, limits: RateLimit[], subject: string): Promise<void> {
+  const keys = limits.map((limit) => keyOf(limit, subject));
+  await db
+    .updateTable('rate_limits')
+    .set({ used: sql`greatest(used - 1, 0)` })
+    .where('key', 'in', keys)
+    .execute();
+}

@@ -3,7 +3,7 @@ import { APP_NAME, DAY, MINUTE } from '@music-social/core';
 import { sql } from 'kysely';
 import { randomInt } from 'node:crypto';
 import { invalidField } from '../../http/errors';
-import { forgive, spend } from '../../http/rateLimit';
+import { forgive, refund, spend } from '../../http/rateLimit';
 import { digest } from '../../secrets';
 import type { Services } from '../../services';
 import { later } from '../../time/clock';
@@ -42,11 +42,22 @@ export async function sendCode({ db, clock, mailer }: Services, { email, purpose
     .values({ email, purpose, ...fresh })
     .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(fresh))
     .execute();
-  await mailer.send({
-    to: email,
-    subject: `${code} is your ${APP_NAME} code`,
-    text: `Enter ${code} to ${PURPOSES[purpose]}. It works once, for ten minutes.\n\nIf you didn't ask for it, ignore this email.`,
-  });
+  try {
+    await mailer.send({
+      to: email,
+      subject: `${code} is your ${APP_NAME} code`,
+      text: `Enter ${code} to ${PURPOSES[purpose]}. It works once, for ten minutes.\n\nIf you didn't ask for it, ignore this email.`,
+    });
+  } catch (error) {
+    // A code that was neither sent nor guessed at costs nothing, so an outage locks nobody out.
+    const unused = await db
+      .deleteFrom('emailed_codes')
+      .where((row) => row.and({ email, purpose, ...fresh }))
+      .returning('email')
+      .executeTakeFirst();
+    if (unused) await refund(db, PER_EMAIL, email);
+    throw error;
+  }
 }
 
 /** Uses the code up, or refuses. One statement counts the try and checks it, so guesses sent together get no extra. */

@@ -9,7 +9,8 @@ import { notFound } from './http/errors';
 import { limitWrites, shedLoad } from './http/overload';
 import { RequestLog } from './http/requestLog';
 import type { App } from './http/routes';
-import { addSecurityHeaders } from './http/securityHeaders';
+import { addSecurityHeaders, securityHeaders } from './http/securityHeaders';
+import { sendNotice } from './pages/render';
 import type { Services } from './services';
 import { VERSION } from './version';
 
@@ -45,15 +46,18 @@ export async function buildApp(services: Services, inFront?: (app: App) => void)
     bodyLimit: MAX_BODY_BYTES,
     // Our links work with a closing slash too, which is how the app sends one to Android's browser.
     rewriteUrl: ({ url = '/' }) => url.replace(/^(\/[utm]\/[\w-]+)\/(?=\?|$)/, '$1'),
-    frameworkErrors: handleError,
+    // A malformed address is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.headers(securityHeaders(services.config))),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   // Replies are checked against their schemas by the types and in every test, not on every request.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(() => {
-    throw notFound('address');
+  app.setNotFoundHandler(({ headers }, reply) => {
+    if (!headers.accept?.startsWith('text/html')) throw notFound('address');
+    return sendNotice(reply.code(404), 'Nothing here', 'Check that you have the whole link.');
   });
   inFront?.(app);
   await describeApi(app);

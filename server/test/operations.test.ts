@@ -32,7 +32,7 @@ const appWith = (settings, more = {}, inFront?) =>
   buildApp({ ...services, config: { ...services.config, ...settings }, ...more }, inFront);
 
 test('only the web app may run scripts, and only https gets HSTS', async () => {
-  for (const path of ['/health', '/me', '/nowhere', '/u/nobody']) {
+  for (const path of ['/health', '/me', '/nowhere', '/u/nobody', '/u/%zz']) {
     const { headers } = await server.get(path);
     expect(headers.get('content-security-policy')).toMatch(/^default-src 'none'(?!.*(script|upgrade))/);
     expect(headers.get('referrer-policy')).toBe('no-referrer');
@@ -89,6 +89,12 @@ test('logs are JSON with no token, code, address or text, even from a failure', 
   const text = JSON.stringify(entries.map(({ time, pid, ...rest }) => rest));
   for (const secret of [ana.token, ana.email, code, token, 'my secret', 'the bar'])
     expect(text).not.toContain(secret);
+});
+
+test('an unknown address is a page for a browser, and an error for a program', async () => {
+  const page = await server.app.inject({ url: '/nowhere', headers: { accept: 'text/html,*/*;q=0.8' } });
+  expect([page.statusCode, page.headers['content-type']]).toEqual([404, 'text/html; charset=utf-8']);
+  expect(await server.get('/nowhere')).toMatchObject({ status: 404, body: { error: 'not_found' } });
 });
 
 test('codes that could not be sent do not use up the limit', async () => {

@@ -25,18 +25,20 @@ export function webAppHeaders({ publicUrl, mapTileUrl }: Config) {
   };
 }
 
-export const addSecurityHeaders: Routes = (app, { config: { publicUrl } }) => {
-  const headers = {
-    'content-security-policy': policy(
-      "style-src 'unsafe-inline'",
-      `img-src 'self' data: ${publicUrl}`,
-      `form-action 'self' ${publicUrl}`,
-    ),
-    'x-content-type-options': 'nosniff',
-    'referrer-policy': 'no-referrer',
-    'cache-control': 'no-store',
-    ...(publicUrl.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
-  };
+export const securityHeaders = ({ publicUrl }: Config) => ({
+  'content-security-policy': policy(
+    "style-src 'unsafe-inline'",
+    `img-src 'self' data: ${publicUrl}`,
+    `form-action 'self' ${publicUrl}`,
+  ),
+  'x-content-type-options': 'nosniff',
+  'referrer-policy': 'no-referrer',
+  'cache-control': 'no-store',
+  ...(publicUrl.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
+});
+
+export const addSecurityHeaders: Routes = (app, { config }) => {
+  const headers = securityHeaders(config);
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers);
     done();

@@ -2,4 +2,4 @@ import type { Point } from '../geo';
 
 /** For a browser, where there may be no maps app to hand the spot to. */
 export const directionsUrl = ({ lat, lng }: Point): string =>
-  `https://www.openstreetmap.org/directions?to=${lat},${lng}`;
+  `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;

@@ -6,6 +6,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
+import { deleteAccount } from '../src/features/account/deletion';
 import { dismiss, listReports, reinstate, removeContent, suspend } from '../src/features/moderation/review';
 import { addShow, connect, ok } from './support/client';
 import { startServer } from './support/server';
@@ -124,6 +125,18 @@ test('suspension ends sessions and hides the profile, code and tag until it is l
 
   await reinstate(server.services, `@${troll.handle}`);
   expect((await (await server.signIn(troll.email)).get('/me')).status).toBe(200);
+});
+
+test('deleting a suspended account is no way back in', async () => {
+  const { ana, troll } = await pair();
+  await suspend(server.services, (await ok(report(ana, 'member', troll.id))).id);
+  await deleteAccount(server.services, troll.id);
+  await expect(server.signIn(troll.email)).rejects.toThrow('suspended');
+  expect(
+    await server.db.selectFrom('accounts').select('id').where('email', '=', troll.email).execute(),
+  ).toEqual([]);
+  await reinstate(server.services, troll.handle);
+  expect((await server.signUp('Troll', { email: troll.email })).id).not.toBe(troll.id);
 });
 
 test('the command lists reports with their text made harmless, and acts on one', async () => {

@@ -27,14 +27,4 @@ create table visitor_form_keys (
   owner_id uuid primary key references users on delete cascade,
   secret text not null
 );
-
--- An unclaimed record names its visitor only by address, so no cascade reaches it.
--- Sweeping away an unfinished sign-up leaves it, since that person may still join.
-create function forget_visits() returns trigger language plpgsql as $$
-begin
-  delete from pending_connections where visitor_email = old.email and claimed_by is null
-    and exists (select from users where id = old.id);
-  return old;
-end $$;
-create trigger forget_visits before delete on accounts for each row execute function forget_visits();
 `;

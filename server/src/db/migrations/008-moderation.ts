@@ -17,4 +17,10 @@ create table reports (
 create index on reports (reporter_id);
 create index on reports (author_id);
 create index on reports (subject_id);
+
+-- Left by a suspended account that was deleted, so that deleting is no way back in.
+create table suspended_emails (
+  email_hash text primary key,
+  handle text not null
+);
 `;

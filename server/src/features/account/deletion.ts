@@ -5,6 +5,7 @@ import { inTransaction } from '../../db/statements';
 import type { Services } from '../../services';
 import { announce, announceGone } from '../meetups/announce';
 import { membersOf, wholeMeetups } from '../meetups/queries';
+import { keepSuspension } from '../moderation/suspendedEmails';
 
 /** In the order that other writers lock. From here on nobody can connect with, write to or invite them. */
 async function lockEverything(trx: Db, userId: string) {
@@ -49,7 +50,7 @@ export const forgetAddress = (db: Db, email: string) =>
 async function erase(trx: Db, id: string) {
   const account = await trx
     .selectFrom('accounts')
-    .select('email')
+    .select(['email', 'suspended_at'])
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirst();
@@ -68,6 +69,7 @@ async function erase(trx: Db, id: string) {
     .where('user_id', '=', id)
     .execute();
 
+  if (account.suspended_at) await keepSuspension(trx, id, account.email);
   await reduceConnectionsToChats(trx, id);
   await forgetReports(trx, id);
   await trx.updateTable('tags').set({ state: 'unlinked' }).where('owner_id', '=', id).execute();

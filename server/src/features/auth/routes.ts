@@ -2,6 +2,7 @@ import { CodeRequest, noContent, SignedIn, VerifyRequest } from '@music-social/c
 import { inTransaction } from '../../db/statements';
 import { Refusal } from '../../http/errors';
 import type { Routes } from '../../http/routes';
+import { wasSuspended } from '../moderation/suspendedEmails';
 import { findMe } from '../profiles/queries';
 import { redeemCode, sendCode } from './emailedCodes';
 import { startSession } from './sessions';
@@ -37,7 +38,8 @@ export const authRoutes: Routes = (app, services) => {
           .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
           .returning(['id', 'suspended_at'])
           .executeTakeFirstOrThrow();
-        if (account.suspended_at) throw new Refusal(403, 'suspended', 'This account is suspended.');
+        if (account.suspended_at || (await wasSuspended(trx, email)))
+          throw new Refusal(403, 'suspended', 'This account is suspended.');
         return { accountId: account.id, token: await startSession(trx, account.id, clock.now()) };
       });
       return { token, accountId, user: (await findMe(db, accountId)) ?? null };

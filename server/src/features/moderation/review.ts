@@ -83,6 +83,11 @@ export async function reinstate({ db }: Services, handle: string): Promise<strin
     .where('suspended_at', 'is not', null)
     .returning('id')
     .executeTakeFirst();
-  if (!account) throw new OperatorError(`No suspended account has the handle ${handle}.`);
+  const deleted = await db
+    .deleteFrom('suspended_emails')
+    .where('handle', '=', name)
+    .returning('handle')
+    .executeTakeFirst();
+  if (!account && !deleted) throw new OperatorError(`No suspended account has the handle ${handle}.`);
   return `@${name} can sign in again.`;
 }

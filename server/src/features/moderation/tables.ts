@@ -16,4 +16,5 @@ export interface ModerationTables {
     outcome: Outcome | null;
     closed_at: Date | null;
   };
+  suspended_emails: { email_hash: string; handle: string };
 }

@@ -13,6 +13,7 @@ const layerZones = APP_LAYERS.slice(0, -1).map((layer, index) => ({
 const workspaceZones = [
   { target: 'core', from: ['server', 'mobile'] },
   { target: 'server', from: 'mobile' },
+  { target: 'server/src', from: 'server/demo' },
   { target: 'mobile/src', from: 'server' },
   { target: 'mobile/src/components/ui', from: 'mobile/src/store' },
 ];

@@ -1,8 +1,8 @@
 /** Takes the README's pictures from the demo's made-up people and shows. */
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { seedDemo } from '../server/src/demo/seed';
-import { sendTo } from '../server/src/demo/target';
+import { seedDemo } from '../server/demo/seed';
+import { sendTo } from '../server/demo/target';
 import { startServer } from '../server/test/support/server';
 import { Caller, ok } from '../server/test/support/client';
 import { launchOptions, PHONE } from './support/browser';

@@ -29,8 +29,10 @@ const TASKS = {
     await cli('serve');
   },
   async demo() {
-    await build();
-    await cli('demo');
+    await buildWeb();
+    const { register } = await import('tsx/esm/api');
+    register();
+    await import('../server/demo/main.ts');
   },
   async cli() {
     await (args[0] === 'serve' ? build() : buildServer());

@@ -1,7 +1,7 @@
 /** The data behind the gallery's pictures. Every scene has the same parts, so one path reaches a screen in each. */
 import { DAY, HOUR } from '@music-social/core';
-import { seedDemo } from '../../server/src/demo/seed';
-import { sendTo } from '../../server/src/demo/target';
+import { seedDemo } from '../../server/demo/seed';
+import { sendTo } from '../../server/demo/target';
 import {
   addShow,
   addVenue,

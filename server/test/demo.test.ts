@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { seedDemo } from '../src/demo/seed';
-import { sendTo } from '../src/demo/target';
+import { seedDemo } from '../demo/seed';
+import { sendTo } from '../demo/target';
 import { Caller, CITIES, ok } from './support/client';
 import { serverForSuite } from './support/suite';
 

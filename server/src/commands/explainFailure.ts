@@ -12,3 +12,8 @@ export function explainFailure(error: unknown): string | undefined {
     return `The database refused (${error.message}). DATABASE_URL must name a database that holds nothing else, as its owner, with pg_trgm available.`;
   return error instanceof OperatorError ? error.message : undefined;
 }
+
+export function reportFailure(error: unknown): void {
+  console.error(explainFailure(error) ?? error);
+  process.exitCode = 1;
+}

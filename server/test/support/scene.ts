@@ -1,7 +1,7 @@
 /** The demo's cast, with the kinds of record that the demo leaves out, all made through the real routes. */
 import sharp from 'sharp';
-import { seedDemo } from '../../src/demo/seed';
-import { sendTo } from '../../src/demo/target';
+import { seedDemo } from '../../demo/seed';
+import { sendTo } from '../../demo/target';
 import { Caller, connect, ok, type Visitor } from './client';
 
 export const TAG_ID = 'a-tag-on-a-wristband';

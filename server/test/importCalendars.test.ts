@@ -52,6 +52,12 @@ test('a repeating event gives its dates for the next two years, once', async () 
   expect(await take(weekly)).toMatchObject({ added: 0, updated: 0, unchanged: 105 });
 });
 
+test('a yearly event on 29 February has no date in other years', async () => {
+  const { take, starts } = await newVenue();
+  await take(event('SUMMARY:Leap', 'DTSTART:20280229T200000', 'RRULE:FREQ=YEARLY'));
+  expect(await starts()).toEqual(['02-29T20:00']);
+});
+
 test('a series keeps its wall clock, and follows exceptions when imported again', async () => {
   const { take, listed, starts } = await newVenue();
   const series = [

@@ -62,6 +62,8 @@ test('each skipped venue has its line, and the rest are saved', async () => {
     'name,lat,lng\n"Two\nlines",48,11\n,48,11\nNowhere,,\nPole,91,0\nTwo lines,48.0001,11\nSplit,48,1,11,5\nNull Island,0,0\n',
   );
   expect([report.added, lines(report)]).toEqual([1, [4, 5, 6, 7, 8, 9]]);
+  const split = await venues('name,lat,lng,address,notes\nHalves,52,51,13,44');
+  expect([split.added, lines(split)]).toEqual([0, [2]]);
 });
 
 test('GeoJSON gives points, the middles of outlines and addresses, and updates them', async () => {
@@ -126,6 +128,7 @@ test('day and month are never guessed', async () => {
   const file = 'artist,date,time\nLow,03/04/2027,20:00\n';
   await expect(take(file)).rejects.toThrow(/"03\/04\/2027" on line 2 is ambiguous.*--date-order/);
   await expect(take(`${file}A,13/04/2027,20:00\nB,04/13/2027,20:00`)).rejects.toThrow('--date-order');
+  await expect(take('artist,date\nLow,27-04-03')).rejects.toThrow('may begin with its year');
   expect(await listed()).toEqual([]);
   await take(file, { dateOrder: 'mdy' });
   await take(`${file}Slint,13/04/2027,20:00`);

@@ -102,6 +102,8 @@ export function calendarDates(
     const open = Object.assign(rule.clone(), { until: null });
     const steps = new BoundedIterator({ rule: open, dtstart: ICAL.Time.fromDateTimeString(start.wall) });
     steps.lastYear = horizon.year + 1;
+    // ical.js turns a 29 February that doesn't exist into 1 March.
+    const isAnniversary = rule.freq === 'YEARLY' && !Object.keys(rule.parts).length;
     const longPast = earliest.minus({ days: 2 }).toFormat('yyyy-MM-dd');
     for (let step = steps.next(), count = 0, found = 0; step; step = steps.next()) {
       if (++count > MAX_STEPS) throw tooOften();
@@ -109,6 +111,7 @@ export function calendarDates(
       if (time.wall < longPast) continue;
       const moment = momentOf(time);
       if (moment > horizon || (last && moment > last)) return;
+      if (isAnniversary && step.day !== steps.dtstart.day) continue;
       if (++found > MAX_DATES) throw tooOften();
       yield time;
     }

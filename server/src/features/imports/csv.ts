@@ -24,6 +24,12 @@ function readCell(cell: string): string {
   return text;
 }
 
+/** `52,51,13,44` fills four cells, which spare columns would take in without a sign. */
+function hasSplitCoordinates(cells: string[], places: ReadonlyMap<string, number>): boolean {
+  const first = Math.min(places.get('lat') ?? Infinity, places.get('lng') ?? Infinity);
+  return /^-?\d+,\d{2,},-?\d+,\d{2,}$/.test(cells.slice(first, first + 4).join());
+}
+
 interface TableShape<Field extends string> {
   names: Vocabulary<Field>;
   /** The header needs one field from each group. */
@@ -97,6 +103,8 @@ export function readCsv<Field extends string>(
           `The row has more cells than the header. Put quotes around a cell that holds ${quoted(delimiter)}.`,
         );
       }
+      if (delimiter === ',' && hasSplitCoordinates(cells, places))
+        throw new Skip('The coordinates seem to have decimal commas. Put quotes around each, or use points.');
       return fieldsOf(cells);
     };
     limitRows(rows.push({ line, read }));

@@ -33,15 +33,28 @@ const SPREADSHEET_EPOCH = DateTime.utc(1899, 12, 30);
 /** One date that can be read only one way settles the whole file. Dots mean day first unless the file says otherwise. */
 export function settleDateOrder(cells: { line: number; text: string }[]): DateOrder {
   const dates = cells.flatMap(({ line, text }) => {
-    const [date, first, mark, second] = YEAR_LAST.exec(text.slice(0, LONGEST)) ?? [];
+    const [date, first, mark, second, year = ''] = YEAR_LAST.exec(text.slice(0, LONGEST)) ?? [];
     return date
-      ? [{ where: `${quoted(date)} on line ${line}`, first: Number(first), second: Number(second), mark }]
+      ? [
+          {
+            where: `${quoted(date)} on line ${line}`,
+            first: Number(first),
+            second: Number(second),
+            mark,
+            year,
+          },
+        ]
       : [];
   });
   const isDayAndMonth = (day: number, month: number) => day > 12 && day <= 31 && month <= 12;
   const dayFirst = dates.find(({ first, second }) => isDayAndMonth(first, second));
   const monthFirst = dates.find(({ first, second }) => isDayAndMonth(second, first));
   const fix = 'Add --date-order dmy or --date-order mdy.';
+  const yearUnclear = dates.find(({ mark, year }) => mark === '-' && year.length === 2);
+  if (yearUnclear)
+    throw new OperatorError(
+      `The date ${yearUnclear.where} may begin with its year. If so, write the year in full. If not, ${fix.toLowerCase()}`,
+    );
   if (dayFirst && monthFirst) {
     throw new OperatorError(
       `${dayFirst.where} has the day first, but ${monthFirst.where} has the month first. ${fix}`,

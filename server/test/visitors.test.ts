@@ -338,7 +338,7 @@ describe('claiming', () => {
   test('deleting an account erases what its address left on other pages', async () => {
     const [owner, member] = [await server.signUp(), await server.signUp()];
     await visit(owner, member.email);
-    await server.db.deleteFrom('accounts').where('id', '=', member.id).execute();
+    await ok(member.delete('/me'));
     expect(await items(owner, '/visitors')).toEqual([]);
   });
 

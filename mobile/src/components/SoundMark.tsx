@@ -2,15 +2,17 @@ import { View } from 'react-native';
 import { useTheme } from '../theme';
 import { MARK } from '../theme/mark';
 
+const SCALE = 0.5;
+
 export function SoundMark() {
   const { colours } = useTheme();
-  const { bars, barWidth: width, gap } = MARK;
+  const [width, gap] = [MARK.barWidth * SCALE, MARK.gap * SCALE];
   return (
     <View aria-hidden style={{ flexDirection: 'row', alignItems: 'center', gap }}>
-      {bars.map(({ height, colour }, index) => (
+      {MARK.bars.map(({ height, colour }, index) => (
         <View
           key={index}
-          style={{ width, height, borderRadius: width / 2, backgroundColor: colours[colour] }}
+          style={{ width, height: height * SCALE, borderRadius: width / 2, backgroundColor: colours[colour] }}
         />
       ))}
     </View>

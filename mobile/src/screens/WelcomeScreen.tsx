@@ -4,9 +4,20 @@ import { APP_NAME, CodeRequest, VerifyRequest } from '@music-social/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { PosterWall } from '../components/PosterWall';
 import { SoundMark } from '../components/SoundMark';
 import { TermsNotice } from '../components/TermsNotice';
-import { Button, Column, Entrance, ErrorText, FormField, Screen, showRefusal, Text } from '../components/ui';
+import {
+  Button,
+  Column,
+  Entrance,
+  ErrorText,
+  FormField,
+  Inline,
+  Screen,
+  showRefusal,
+  Text,
+} from '../components/ui';
 import { useBackButton } from '../hooks/useBackButton';
 import { toast } from '../services/toasts';
 import { accountApi } from '../store/features/account';
@@ -91,11 +102,14 @@ export function WelcomeScreen() {
     : 'Tap a tag or scan a code at the show, even with no signal.';
   return (
     <Screen>
+      <PosterWall />
       <Entrance style={styles.pitch}>
-        <SoundMark />
-        <Text variant="caption" colour="accent">
-          {APP_NAME}
-        </Text>
+        <Inline wrap>
+          <SoundMark />
+          <Text variant="caption" colour="accent">
+            {APP_NAME}
+          </Text>
+        </Inline>
         <Text variant="display">{sent ? 'Check your email.' : 'Keep the people you meet.'}</Text>
         {!sent && (
           <Text variant="lead" colour="secondary">
@@ -115,6 +129,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingVertical: space.md },
+  pitch: { gap: space.sm, paddingVertical: space.sm },
   code: { fontSize: 22, letterSpacing: 6 },
 });

@@ -76,7 +76,7 @@ export function ConfirmSheet({ visible, link, owner, onClose, onConnected, onQue
       <Column>
         <Meeting
           me={me}
-          them={owner ?? { displayName: link.kind === 'tag' ? '?' : link.handle, photoUrl: null }}
+          them={owner ?? { displayName: link.kind === 'tag' ? '' : link.handle, photoUrl: null }}
           size={64}
           connected={false}
         />

@@ -48,7 +48,7 @@ export function PhotoField({ displayName, photo }: PhotoFieldProps) {
   return (
     <Column gap="xs">
       <Inline wrap>
-        <Avatar person={{ displayName: displayName.trim() || '?', photoUrl }} size={64} square />
+        <Avatar person={{ displayName: displayName.trim(), photoUrl }} size={64} square />
         <Button
           title={photoUrl ? 'Change Photo' : 'Add Photo'}
           look="outlined"

@@ -72,6 +72,33 @@ function posterOf(artist: string, width: number) {
   };
 }
 
+export { HEIGHT as POSTER_HEIGHT };
+
+/** Goes inside an Svg, which must crop it. */
+export function Poster({ artist, width }: { artist: string; width: number }) {
+  const id = useId().replace(/\W/g, '');
+  const { ground, light, litAt, path } = posterOf(artist, width);
+  return (
+    <>
+      <Defs>
+        <LinearGradient
+          id={id}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={HEIGHT - litAt}
+          x2={width}
+          y2={litAt}
+        >
+          <Stop offset={0} stopColor={light} stopOpacity={0.15} />
+          <Stop offset={1} stopColor={light} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={HEIGHT} fill={ground} />
+      <Path d={path} fill={`url(#${id})`} fillRule="evenodd" />
+    </>
+  );
+}
+
 interface ShowArtProps {
   artist: string;
   /** Width over height. A frame of another shape crops the picture. */
@@ -80,27 +107,11 @@ interface ShowArtProps {
 }
 
 export function ShowArt({ artist, aspect, style }: ShowArtProps) {
-  const id = useId().replace(/\W/g, '');
   const width = aspect * HEIGHT;
-  const { ground, light, litAt, path } = posterOf(artist, width);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice">
-        <Defs>
-          <LinearGradient
-            id={id}
-            gradientUnits="userSpaceOnUse"
-            x1={0}
-            y1={HEIGHT - litAt}
-            x2={width}
-            y2={litAt}
-          >
-            <Stop offset={0} stopColor={light} stopOpacity={0.15} />
-            <Stop offset={1} stopColor={light} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={width} height={HEIGHT} fill={ground} />
-        <Path d={path} fill={`url(#${id})`} fillRule="evenodd" />
+        <Poster artist={artist} width={width} />
       </Svg>
     </View>
   );

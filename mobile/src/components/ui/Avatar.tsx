@@ -1,6 +1,7 @@
 import { avatarColour, initials } from '@music-social/core';
 import { Image, StyleSheet, View } from 'react-native';
 import { type Colour, radius, useTheme } from '../../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface Face {
@@ -8,20 +9,26 @@ interface Face {
   photoUrl: string | null;
 }
 
-/** Initials, covered by the photo once it arrives. The name beside it speaks for it. */
+/** Initials, or a silhouette with no name, covered by the photo once it arrives. The name beside it speaks for it. */
 export function Avatar({ person, size = 44, square }: { person: Face; size?: number; square?: boolean }) {
   const shape = { width: size, height: size, borderRadius: square ? radius.md : size / 2 };
+  const { colours } = useTheme();
+  const backgroundColor = person.displayName ? avatarColour(person.displayName) : colours.field;
   return (
-    <View aria-hidden style={[styles.centre, shape, { backgroundColor: avatarColour(person.displayName) }]}>
-      <Text
-        variant="label"
-        allowFontScaling={false}
-        style={{ color: 'white', fontSize: Math.max(11, size * 0.38), lineHeight: size }}
-      >
-        {Array.from(initials(person.displayName))
-          .slice(0, size < 32 ? 1 : 2)
-          .join('')}
-      </Text>
+    <View aria-hidden style={[styles.centre, shape, { backgroundColor }]}>
+      {person.displayName ? (
+        <Text
+          variant="label"
+          allowFontScaling={false}
+          style={{ color: 'white', fontSize: Math.max(11, size * 0.38), lineHeight: size }}
+        >
+          {Array.from(initials(person.displayName))
+            .slice(0, size < 32 ? 1 : 2)
+            .join('')}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} colour="muted" />
+      )}
       {person.photoUrl && (
         <Image source={{ uri: person.photoUrl }} alt="" style={[StyleSheet.absoluteFill, shape]} />
       )}

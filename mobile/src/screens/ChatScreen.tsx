@@ -15,6 +15,7 @@ import {
   Loaded,
   Press,
   Screen,
+  Skeleton,
   Text,
 } from '../components/ui';
 import { useChat } from '../hooks/useChat';
@@ -92,7 +93,7 @@ export function ChatScreen({ connectionId, inView, onOpenPerson, onBack }: ChatS
         />
       ) : (
         <Column style={{ paddingHorizontal: space.gutter }}>
-          <Loaded query={query}>
+          <Loaded query={query} skeleton={<Skeleton shape="bubble" />}>
             {() => <EmptyState icon="chatbubbles-outline" message="No messages yet. Say hello." />}
           </Loaded>
         </Column>

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { PostCard } from '../components/pulse/PostCard';
 import { UnsentPosts } from '../components/pulse/UnsentPosts';
-import { AskSheet, EmptyState, ErrorText, IconButton, PagedList, Screen } from '../components/ui';
+import { AskSheet, EmptyState, ErrorText, IconButton, PagedList, Screen, Skeleton } from '../components/ui';
 import { useNow } from '../hooks/useNow';
 import { asFailure } from '../services/http';
 import { itemsOf } from '../store/api';
@@ -43,6 +43,7 @@ export function MyPostsScreen({ onOpenShow, onBack }: { onOpenShow(id: string): 
             }
           />
         )}
+        skeleton={<Skeleton shape="card" count={3} />}
         empty={
           unsent.length ? null : (
             <EmptyState

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { PostCard } from '../components/pulse/PostCard';
 import { PostComposer } from '../components/pulse/PostComposer';
 import { ReportSheet, type ReportTarget } from '../components/ReportSheet';
-import { EmptyState, IconButton, PagedList, Screen } from '../components/ui';
+import { EmptyState, IconButton, PagedList, Screen, Skeleton } from '../components/ui';
 import { useNow } from '../hooks/useNow';
 import { useHiddenPeople } from '../hooks/usePeople';
 import { itemsOf } from '../store/api';
@@ -45,6 +45,7 @@ export function PulseScreen({ onConnect, onOpenMine, onOpenShow }: PulseScreenPr
             }
           />
         )}
+        skeleton={<Skeleton shape="card" count={3} />}
         empty={
           <EmptyState
             icon="pulse"

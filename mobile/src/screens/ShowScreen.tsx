@@ -153,7 +153,7 @@ export function ShowScreen({ id, onBack, ...ways }: Ways & { id: string; onBack(
           <Row leading={<Avatar person={item} size={36} />} title={item.displayName} />
         )}
         ListHeaderComponent={<Overview show={show} now={now} {...ways} />}
-        skeleton={<Skeleton count={2} height={52} />}
+        skeleton={<Skeleton count={2} />}
         empty={over ? null : <Text colour="secondary">Fans who choose to be seen appear here.</Text>}
         contentContainerStyle={styles.list}
       />

@@ -104,7 +104,7 @@ export function ShowsScreen({ onOpenShow, onAddShow, onOpenMeetup }: ShowsScreen
           )
         }
         ListHeaderComponent={header}
-        skeleton={<Skeleton height={96} />}
+        skeleton={<Skeleton shape="card" />}
         empty={empty}
       />
       <FloatingAction icon="add" label="Add show" onPress={() => onAddShow(city)} />

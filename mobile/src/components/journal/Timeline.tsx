@@ -10,7 +10,7 @@ import { planWrite, selectUnsentPlans } from '../../store/features/plans';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import { calendarDay } from '../../utils/placeTime';
-import { AskSheet, ErrorText, PagedList, Text } from '../ui';
+import { AskSheet, ErrorText, PagedList, Skeleton, Text } from '../ui';
 import { EntryCard } from './EntryCard';
 
 interface TimelineProps extends ReturnType<typeof useJournal> {
@@ -53,6 +53,7 @@ export function Timeline({ query, entries, empty, onOpenShow, onOpenConnection }
         query={query}
         data={entries}
         keyExtractor={({ show }) => show.id}
+        skeleton={<Skeleton shape="card" count={3} />}
         empty={empty}
         renderItem={({ item, index }) => (
           <>

@@ -23,6 +23,7 @@ import { useNow } from '../hooks/useNow';
 import { shareLink } from '../services/adapters/sharing';
 import { radius } from '../theme';
 import { placeTimeLabel } from '../utils/placeTime';
+import { isolated } from '../utils/words';
 
 interface MeetupScreenProps {
   id: string;
@@ -76,12 +77,12 @@ export function MeetupScreen({ id, onEdit, onOpenShow, onBack }: MeetupScreenPro
               </Column>
               {meetup.status === 'cancelled' && (
                 <Card tone="dangerTint">
-                  <Text>{`${hosting ? 'You' : meetup.creator.displayName} called this meetup off. If it's in your calendar, remove it there.`}</Text>
+                  <Text>{`${isolated(hosting ? 'You' : meetup.creator.displayName)} called this meetup off. If it's in your calendar, remove it there.`}</Text>
                 </Card>
               )}
               {open && show?.cancelled && (
                 <Card tone="dangerTint">
-                  <Text>{`${show.artist} is cancelled, but this meetup is still on.`}</Text>
+                  <Text>{`${isolated(show.artist)} is cancelled, but this meetup is still on.`}</Text>
                 </Card>
               )}
               {open && meetup.blockedPersonInvited && (

@@ -28,6 +28,7 @@ import { planWrite } from '../store/features/plans';
 import { showsApi } from '../store/features/shows';
 import { useAppDispatch, useMe } from '../store/hooks';
 import { zoneName } from '../utils/placeTime';
+import { isolated } from '../utils/words';
 
 interface ShowFormProps {
   editing?: ShowDetail;
@@ -71,7 +72,8 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
     setOffering(false);
     const forJournal = attended && showPhase(show, now) !== 'upcoming';
     if (forJournal) void dispatch(planWrite.submit({ show, status: 'attended' }));
-    else if (attended) toast(`${show.artist} hasn't started, so it isn't in your journal yet.`, 'warning');
+    else if (attended)
+      toast(`${isolated(show.artist)} hasn't started, so it isn't in your journal yet.`, 'warning');
     setExit(() => (forJournal || show.id === editing?.id ? onClose : () => onShow(show.id)));
   }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { asFailure } from '../../services/http';
 import { meetupsApi } from '../../store/features/meetups';
 import { useMe } from '../../store/hooks';
+import { isolated } from '../../utils/words';
 import { AskSheet, Avatar, Button, ErrorText, IconButton, Row, Section, Sheet, Text } from '../ui';
 import { GuestChooser } from './GuestChooser';
 import { ANSWERS } from './standing';
@@ -24,7 +25,7 @@ export function Guests({
   const [invite, inviting] = meetupsApi.useInviteToMeetupMutation();
   const [uninvite, uninviting] = meetupsApi.useUninviteFromMeetupMutation();
   const nameOf = (person: Person) =>
-    person.id === me.id ? `${person.displayName} (you)` : person.displayName;
+    person.id === me.id ? `${isolated(person.displayName)} (you)` : person.displayName;
 
   function close() {
     setSheet(undefined);

@@ -4,7 +4,7 @@ import { toast } from '../../services/toasts';
 import { planWrite } from '../../store/features/plans';
 import { useAppDispatch } from '../../store/hooks';
 import { dayLabel } from '../../utils/placeTime';
-import { dotted } from '../../utils/words';
+import { dotted, isolated } from '../../utils/words';
 import { Button, Card, Column, Inline, Text } from '../ui';
 
 /** Asks about one finished show at a time, the latest first. */
@@ -15,7 +15,7 @@ export function DidYouGo({ now }: { now: number }) {
 
   const confirm = async () => {
     const { state } = await dispatch(planWrite.submit({ show, status: 'attended' }));
-    if (state === 'sent') toast(`${show.artist} is in your journal.`);
+    if (state === 'sent') toast(`${isolated(show.artist)} is in your journal.`);
   };
 
   return (

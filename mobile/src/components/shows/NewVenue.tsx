@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { asFailure } from '../../services/http';
 import { toast } from '../../services/toasts';
 import { showsApi } from '../../store/features/shows';
+import { isolated } from '../../utils/words';
 import { SpotPicker } from '../map/SpotPicker';
 import type { Spot } from '../map/types';
 import { Button, Card, ErrorText, FormField, showRefusal, Text } from '../ui';
@@ -31,7 +32,7 @@ export function NewVenue({ name, city, onAdded, onCancel }: NewVenueProps) {
     setPin({ lat, lng });
     const { data, error } = await addVenue({ ...form.getValues(), lat, lng, cityId: city.id });
     const existing = Place.safeParse(asFailure(error).existing).data;
-    if (existing) toast(`${existing.name} was already listed there.`);
+    if (existing) toast(`${isolated(existing.name)} was already listed there.`);
     const venue = data ?? existing;
     if (venue) onAdded(venue);
     else showRefusal(form, error);

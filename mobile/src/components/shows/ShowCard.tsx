@@ -4,7 +4,7 @@ import { useHiddenPeople } from '../../hooks/usePeople';
 import { STATUS_TITLES } from '../../store/features/plans';
 import { space } from '../../theme';
 import { dayLabel, hoursLabel, placeTimeLabel, zoneLabel } from '../../utils/placeTime';
-import { dotted } from '../../utils/words';
+import { dotted, isolated } from '../../utils/words';
 import { AvatarStack, Card, Inline, Text } from '../ui';
 import { ShowThumb } from './ShowArt';
 import { PlanBadge, planOf, stateOf } from './ShowBadges';
@@ -13,7 +13,7 @@ export const goingLabel = (show: Show, now: number) =>
   `${show.goingCount.toLocaleString('en')} ${showPhase(show, now) === 'over' ? 'went' : 'going'}`;
 
 const facesLabel = ({ faces: [first, ...rest] }: Show) =>
-  first && (rest.length ? `${first.displayName} and more` : first.displayName);
+  first && (rest.length ? `${isolated(first.displayName)} and more` : first.displayName);
 
 function timeLine(show: Show, now: number, underDate?: string) {
   const until = showPhase(show, now) === 'running' && !show.cancelled && show.endsAt;

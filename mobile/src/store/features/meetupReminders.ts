@@ -7,6 +7,7 @@ import {
   scheduleNotification,
 } from '../../services/adapters/notifications';
 import { takeTurns } from '../../utils/turns';
+import { isolated } from '../../utils/words';
 import type { RootState, Thunk } from '../types';
 import { selectMeetups } from './meetups';
 
@@ -29,8 +30,8 @@ async function reschedule(state: RootState) {
       {
         id: PREFIX + meetup.id,
         kind: 'notifyReminders',
-        title: `${meetup.title} at ${venueClock(meetup.startsAt)}`,
-        body: `${meetup.placeLabel}. Open it for the latest spot.`,
+        title: `${isolated(meetup.title)} at ${venueClock(meetup.startsAt)}`,
+        body: `${isolated(meetup.placeLabel)}. Open it for the latest spot.`,
         target: { screen: 'Meetup', id: meetup.id },
       },
       dueAt(meetup),

@@ -2,6 +2,7 @@
 import type { Meetup, MeetupDetails, MeetupInput, Page, Rsvp } from '@music-social/core';
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { toast } from '../../services/toasts';
+import { isolated } from '../../utils/words';
 import { api, itemsOf, PAGED } from '../api';
 import { defineWrite } from '../outbox/writes';
 import { onAction, onStreamEvent } from '../reactions';
@@ -80,7 +81,7 @@ onStreamEvent('meetup', ({ id, change, meetup }, { dispatch }) => {
   if (!meetup?.myRsvp || change === 'updated') return;
   const deed = { invited: 'invited you to', edited: 'changed', cancelled: 'cancelled' }[change];
   toast(
-    `${meetup.creator.displayName} ${deed} ${meetup.title}.`,
+    `${isolated(meetup.creator.displayName)} ${deed} ${meetup.title}.`,
     change === 'invited' ? 'accent' : 'warning',
   );
 });

@@ -11,6 +11,7 @@ import type {
   ShowsQuery,
 } from '@music-social/core';
 import { toast } from '../../services/toasts';
+import { isolated } from '../../utils/words';
 import { api, PAGED } from '../api';
 import { longList } from '../longList';
 import { onStreamEvent } from '../reactions';
@@ -66,7 +67,7 @@ export const showsApi = api.injectEndpoints({
 onStreamEvent('show', ({ id, artist, cancelled }, { dispatch, getState }) => {
   dispatch(api.util.invalidateTags(['Shows', 'Journal', 'Meetups']));
   if (showsApi.endpoints.show.select(id)(getState()).data?.canEdit) return;
-  toast(cancelled ? `${artist} is cancelled.` : `The details of ${artist} changed.`, 'warning');
+  toast(cancelled ? `${isolated(artist)} is cancelled.` : `The details of ${artist} changed.`, 'warning');
 });
 
 // Who is connected decides the faces on every show.

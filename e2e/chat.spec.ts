@@ -30,6 +30,7 @@ test('a chat is live, survives lost signal with no gap or double, and outlasts a
     await button(page, /^Message/).click();
   }
 
+  await expect(page.getByRole('tab', { name: 'People, 55 unread messages' })).toBeVisible();
   await openChat();
   await expect(bubble('Song 55')).toBeInViewport();
   await expect.poll(unread).toBe(0);

@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Press, Text } from '../components/ui';
+import { useUnreadInAll } from '../hooks/useUnread';
 import { useTheme } from '../theme';
+import { counted } from '../utils/words';
 import type { TabName } from './params';
 
 export const TAB_ICONS = {
@@ -14,6 +16,7 @@ export const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colours } = useTheme();
+  const unread = useUnreadInAll();
   return (
     <View
       role="tablist"
@@ -30,18 +33,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const selected = index === state.index;
         const colour = selected ? 'accent' : 'muted';
         const icon = TAB_ICONS[name as TabName];
+        const news = name === 'People' && unread > 0;
         return (
           <Press
             key={key}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}
             role="tab"
-            label={name}
+            label={news ? `${name}, ${counted(unread, 'unread message')}` : name}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={selected ? icon : `${icon}-outline`} size={22} colour={colour} />
+            <View>
+              <Icon name={selected ? icon : `${icon}-outline`} size={22} colour={colour} />
+              {news && (
+                <View style={[styles.dot, { backgroundColor: colours.accent, borderColor: colours.sheet }]} />
+              )}
+            </View>
             {/* Five labels share the width, so they keep their size; a long press enlarges one on iOS. */}
             <Text variant="caption" colour={colour} allowFontScaling={false} style={styles.label}>
               {name}
@@ -56,5 +65,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingTop: 8, borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', gap: 4, minHeight: 52 },
+  dot: { position: 'absolute', top: -2, right: -7, width: 12, height: 12, borderRadius: 6, borderWidth: 2 },
   label: { letterSpacing: 0.6 },
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { files } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { Provider } from 'react-redux';
@@ -60,9 +61,13 @@ test("our server's answer counts as signal, whatever Android makes of the wider 
   expect(screen.UNSAFE_getByType(Provider).props.store.getState().device.online).toBe(true);
 });
 
-test('a session that the server has ended returns to Welcome', async () => {
+test('a session that the server has ended returns to Welcome, and leaves no export behind', async () => {
   const sam = await server.signUp();
   await launch(sam);
+  await tap('Settings');
+  await tap(/^Export your data/);
+  await waitFor(() => expect([...files.values()]).toEqual([expect.stringContaining(sam.email)]));
   await ok(sam.post('/auth/sign-out'));
   expect(await screen.findByText('Keep the people you meet.')).toBeOnTheScreen();
+  expect(files.size).toBe(0);
 });

@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { eraseSharedFiles } from '../services/adapters/sharing';
 import { api } from './api';
 import './features';
 import { holdKeptReplies } from './offlineCache';
@@ -8,7 +9,10 @@ import { onAction, runReactions } from './reactions';
 import { createReducer } from './reducer';
 import { sessionLost, signedOut } from './session';
 
-onAction(isAnyOf(sessionLost, signedOut), (_, { dispatch }) => dispatch(api.util.resetApiState()));
+onAction(isAnyOf(sessionLost, signedOut), (_, { dispatch }) => {
+  dispatch(api.util.resetApiState());
+  eraseSharedFiles();
+});
 
 export function createAppStore() {
   const listeners = createListenerMiddleware();

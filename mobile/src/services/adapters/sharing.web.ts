@@ -12,3 +12,5 @@ export const shareFile: typeof Native.shareFile = async ({ name, mimeType, text 
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 };
+
+export const eraseSharedFiles: typeof Native.eraseSharedFiles = () => undefined;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { connect, ok } from '../../server/test/support/client';
 import { createAppStore } from '../src/store';
@@ -26,6 +27,10 @@ test('a long list catches up on removals, blocks, deletions, edits and moves tha
   await store.dispatch(peopleApi.endpoints.people.initiate(EVERYONE, { direction: 'forward' }));
   expect(itemsOf(list().data)).toEqual(await serversRows());
 
+  const savedCache = () => AsyncStorage.getItem('saved.cache');
+  await store.dispatch(peopleApi.endpoints.connection.initiate(connections[55].id, { subscribe: false }));
+  await waitFor(async () => expect(await savedCache()).toContain('connection('));
+
   await ok(fans[1].delete(`/connections/${connections[1].id}`));
   await ok(fans[20].put(`/blocks/${sam.id}`));
   await ok(fans[55].delete('/me'));
@@ -35,6 +40,7 @@ test('a long list catches up on removals, blocks, deletions, edits and moves tha
   const rows = await serversRows();
   expect(rows).toHaveLength(53);
   await waitFor(() => expect(itemsOf(list().data)).toEqual(rows));
+  await waitFor(async () => expect(await savedCache()).not.toContain(fans[55].handle));
 
   // A refresh that is asked for during another is not dropped, since the first may have read too early.
   store.dispatch(streamOpened());

@@ -9,7 +9,7 @@ import {
   type Page,
 } from '@music-social/core';
 import { createSelector, original } from '@reduxjs/toolkit';
-import { api } from '../api';
+import { api, itemsOf } from '../api';
 import { serverNow } from '../device';
 import { longList } from '../longList';
 import { defineWrite } from '../outbox/writes';
@@ -136,3 +136,14 @@ onStreamEvent('connection', (connection, { dispatch }) => dispatch(connectionRec
 onAction(peopleApi.endpoints.setMeetingShow.matchFulfilled, ({ payload }, { dispatch }) =>
   dispatch(connectionReceived(payload)),
 );
+
+// A connection may have ended while the phone was away. Its 404 takes the saved page with it.
+onAction(peopleApi.endpoints.people.matchFulfilled, (_, { dispatch, getState }) => {
+  const { data, hasNextPage } = selectEveryone(getState());
+  if (!data || hasNextPage) return;
+  const listed = new Set(itemsOf(data).map(({ id }) => id));
+  const { connection } = peopleApi.endpoints;
+  for (const id of selectCachedConnections(getState()).keys())
+    if (!listed.has(id) && connection.select(id)(getState()).isSuccess)
+      void dispatch(connection.initiate(id, { subscribe: false, forceRefetch: true }));
+});

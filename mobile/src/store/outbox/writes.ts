@@ -8,7 +8,7 @@ import { type Queued, selectOutbox, writeQueued, writeRefused, writesDelayed, wr
 
 const PATIENCE = 3 * SECOND;
 
-/** Blocks and removals go first, then scans, since they expire. */
+/** Blocks, removals and reports go first, then scans, since they expire. */
 export const URGENCY = { safety: 0, scan: 1, normal: 2 } as const;
 
 interface WriteKind<Payload = unknown, Reply = unknown> {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { addShow, addVenue, connect, ok } from '../server/test/support/client';
+import { PHONE } from './support/browser';
 import { checkScreen } from './support/checkScreen';
 import { button, expect, field, openTab, test, text } from './support/test';
 
@@ -33,9 +34,14 @@ test('acceptance 10: a meetup needs valid times, goes in the calendar, and its l
   await expect(field(page, 'Start time')).toHaveValue('20:30');
 
   await field(page, 'End time').fill('19:00');
+  // As short as with the keyboard up.
+  await page.setViewportSize({ width: 390, height: 420 });
+  await field(page, 'Title').fill('One');
   await button(page, 'Create Meetup').click();
-  await expect(text(page, 'The end must be after the start.')).toBeVisible();
-  await expect(text(page, 'Give the meetup a title.')).toBeVisible();
+  await expect(text(page, 'The end must be after the start.')).toBeInViewport();
+  await field(page, 'Title').fill('');
+  await expect(text(page, 'Give the meetup a title.')).toBeInViewport();
+  await page.setViewportSize(PHONE.viewport);
   expect(await onlyMeetup(ana)).toBeUndefined();
 
   await button(page, 'Pick the start time').click();
@@ -106,7 +112,9 @@ test('a guest answers with no signal, and hears the spot move and the meetup end
   await expect(text(guest, '100 m north of you')).toBeVisible();
   await guest.context().setOffline(true);
   await button(guest, "I'm Going").click();
-  await expect(text(guest, 'Your answer will be sent when you have signal.')).toBeVisible();
+  const toast = await text(guest, 'Your answer will be sent when you have signal.').boundingBox();
+  const back = await button(guest, 'Back').boundingBox();
+  expect(toast.y).toBeGreaterThan(back.y + back.height);
   await checkScreen(guest, 'meetup-guest');
   await guest.context().setOffline(false);
   await expect(text(host, 'Who · 2 going')).toBeVisible();

@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { moveToasts } from '../services/toasts';
 import { useAppSelector } from '../store/hooks';
 import { selectOutbox } from '../store/outbox/slice';
 import { space, useTheme } from '../theme';
 import { counted, dotted } from '../utils/words';
-import { BAR_GROWTH, Icon, Inline, Press, Status, Text } from './ui';
+import { BAR_GROWTH, Icon, Inline, Press, Status, Text, useCovered } from './ui';
 
 /** Says when there is no signal, and leads to whatever has not been sent. */
 export function SignalStrip({ onOpenUnsent }: { onOpenUnsent(): void }) {
   const { colours } = useTheme();
+  const covered = useCovered();
   const online = useAppSelector((state) => state.device.online);
   const outbox = useAppSelector(selectOutbox);
   const refused = outbox.filter((item) => item.refusal).length;
@@ -37,7 +39,9 @@ export function SignalStrip({ onOpenUnsent }: { onOpenUnsent(): void }) {
     );
   return (
     <Status message={message} allClear="Online, with nothing left to send">
-      {message ? drawn : null}
+      <View onLayout={({ nativeEvent }) => covered || moveToasts({ strip: nativeEvent.layout.height })}>
+        {message ? drawn : null}
+      </View>
     </Status>
   );
 }

@@ -17,16 +17,24 @@ export function onToast(listener: (toast: Toast) => void): () => void {
   return () => void listeners.delete(listener);
 }
 
-const placeListeners = new Set<(high: boolean) => void>();
+export interface ToastPlace {
+  high: boolean;
+  /** The height of the strip above the header. */
+  strip: number;
+}
+
+const placeListeners = new Set<(change: Partial<ToastPlace>) => void>();
+
+export const moveToasts = (change: Partial<ToastPlace>) =>
+  placeListeners.forEach((listener) => listener(change));
 
 /** Until it is undone, toasts show one at a time over the header, and leave the body in full view. */
 export function keepToastsHigh(): () => void {
-  const place = (high: boolean) => placeListeners.forEach((listener) => listener(high));
-  place(true);
-  return () => place(false);
+  moveToasts({ high: true });
+  return () => moveToasts({ high: false });
 }
 
-export function onToastsMoved(listener: (high: boolean) => void): () => void {
+export function onToastsMoved(listener: (change: Partial<ToastPlace>) => void): () => void {
   placeListeners.add(listener);
   return () => void placeListeners.delete(listener);
 }

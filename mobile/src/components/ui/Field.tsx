@@ -1,20 +1,25 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useCallback, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, radius, useTheme } from '../../theme';
 import { enlarged } from '../../theme/textScale';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Press } from './Press';
+import { RevealError } from './scrolling';
 import { Text } from './Text';
 
 const SHORT_PLACEHOLDER = 12;
 
-/** An error beside its field or form, spoken when it appears. */
+/** An error beside its field or form, spoken and scrolled to when it appears. */
 export function ErrorText({ children }: { children?: string }) {
+  const reveal = use(RevealError);
+  const appear = useCallback((view: View | null) => void (view && reveal?.(view)), [reveal]);
   return children ? (
-    <Text variant="small" colour="danger" role="alert">
-      {children}
-    </Text>
+    <View ref={appear} collapsable={false}>
+      <Text variant="small" colour="danger" role="alert">
+        {children}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announce } from '../../services/adapters/screenReader';
-import { onToast, onToastsMoved, type Toast } from '../../services/toasts';
+import { onToast, onToastsMoved, type Toast, type ToastPlace } from '../../services/toasts';
 import { radius, space, useTheme } from '../../theme';
 import { Entrance } from './Entrance';
 import { Text } from './Text';
@@ -28,8 +28,8 @@ function Passing({ toast: { message, tone }, onRead }: { toast: Toast; onRead():
 export function Toasts() {
   const { top } = useSafeAreaInsets();
   const [shown, setShown] = useState<Toast[]>([]);
-  const [high, setHigh] = useState(false);
-  useEffect(() => onToastsMoved(setHigh), []);
+  const [{ high, strip }, setPlace] = useState<ToastPlace>({ high: false, strip: 0 });
+  useEffect(() => onToastsMoved((change) => setPlace((place) => ({ ...place, ...change }))), []);
 
   useEffect(
     () =>
@@ -43,7 +43,7 @@ export function Toasts() {
   );
 
   return (
-    <View role="status" style={[styles.host, { top: top + (high ? space.xs : UNDER_THE_HEADER) }]}>
+    <View role="status" style={[styles.host, { top: top + strip + (high ? space.xs : UNDER_THE_HEADER) }]}>
       {(high ? shown.slice(0, 1) : shown).map((toast) => (
         <Passing
           key={toast.id}

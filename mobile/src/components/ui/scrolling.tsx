@@ -1,5 +1,5 @@
 /** The parts of a screen or sheet that scroll, so that neither the keyboard nor large text hides anything. */
-import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -17,8 +17,11 @@ const BENEATH = 120;
 /** Room over a field for its label. */
 const ABOVE = 28;
 
-/** Scrolls the field in use back into view once the keyboard has taken its room, which iOS leaves to the app. */
-export function FormScroll(props: ScrollViewProps) {
+/** What an error calls as it appears. */
+export const RevealError = createContext<((error: View) => void) | undefined>(undefined);
+
+/** Scrolls to a form's first error, and back to the field in use once the keyboard has taken its room. */
+export function FormScroll({ children, ...props }: ScrollViewProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const view = useRef({ top: 0, height: 0 });
@@ -31,6 +34,21 @@ export function FormScroll(props: ScrollViewProps) {
       if (y > view.current.top) scroller.current?.scrollTo({ y, animated: false });
     });
   }
+
+  const [revealError] = useState(() => {
+    let busy = false;
+    return (error: View) => {
+      // A browser's scroll view takes no `innerViewRef`.
+      const within = content.current ?? scroller.current?.getInnerViewNode();
+      if (busy || !within) return;
+      busy = true;
+      setTimeout(() => (busy = false));
+      error.measureLayout(within, (_x, top, _width, height) => {
+        const inView = top >= view.current.top && top + height <= view.current.top + view.current.height;
+        if (!inView) scroller.current?.scrollTo({ y: top - view.current.height / 2, animated: false });
+      });
+    };
+  });
 
   useEffect(() => {
     const listener = Keyboard.addListener('keyboardDidShow', reveal);
@@ -50,7 +68,9 @@ export function FormScroll(props: ScrollViewProps) {
       }}
       onFocus={reveal}
       {...props}
-    />
+    >
+      <RevealError value={revealError}>{children}</RevealError>
+    </ScrollView>
   );
 }
 

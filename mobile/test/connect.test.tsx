@@ -74,7 +74,7 @@ test('with the camera denied, Scan gives way to Settings and your code still con
     body: String(new URLSearchParams(form)),
   });
   await screen.findByText('Vic left their details. Find them in People.');
-  await tap('People');
+  await tap(/^People/);
   await waitFor(() => expect(light()).toEqual([0.3, 0]));
 });
 
@@ -157,7 +157,7 @@ test('a link that arrives over another sheet opens at once, and that sheet retur
   await connect(ana, await server.signUp('Cem'));
   await launch(ana);
   const { store } = screen.UNSAFE_getByType(Provider).props;
-  await tap('People');
+  await tap(/^People/);
   await tap(/^Cem/);
   await tap(/^Add a Note/);
   await type('Your note', 'half typed');

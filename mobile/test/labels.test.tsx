@@ -68,7 +68,7 @@ test("every control on every member's screen has a label", async () => {
 
   await launch(sam);
   for (const tab of routesOf('Shows').names) {
-    await tap(tab);
+    await tap(new RegExp(`^${tab}(,|$)`));
     await expectLabels(tab);
   }
   const { navigation, names } = routesOf('Tabs');

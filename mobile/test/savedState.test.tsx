@@ -25,7 +25,7 @@ test('what version 0.1.0 saved on a phone opens whole, with no signal', async ()
 
   relaunch();
   expect(await screen.findByText('Velvet Static')).toBeOnTheScreen();
-  await tap('People');
+  await tap(/^People/);
   expect(await screen.findByText('Kim Sato')).toBeOnTheScreen();
   // Their removal is still in the queue.
   expect(screen.queryByText('Lee Park')).toBeNull();

@@ -29,7 +29,11 @@ export const partingWrite = defineWrite<Parting & { chosenAt?: string }>({
   request: ({ action, person, connectionId, chosenAt }) =>
     action === 'block'
       ? { method: 'PUT', url: `/blocks/${person.id}` }
-      : { method: 'DELETE', url: `/connections/${connectionId}`, params: { chosenAt } },
+      : {
+          method: 'DELETE',
+          url: `/connections/${connectionId}`,
+          params: chosenAt ? { chosenAt } : undefined,
+        },
   describe: ({ action, person }) => `${action === 'block' ? 'Block' : 'Remove'} ${person.displayName}`,
   onSent: (_reply, { payload }, { dispatch }) =>
     dispatch(connectionEnded({ id: payload.connectionId, personId: payload.person.id })),

@@ -65,7 +65,17 @@ export const test = base.extend<Fixtures>({
 export { expect };
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string | RegExp) => page.getByRole('textbox', { name, exact: true });
+
+/** Filling waits until a finger could reach the field. Playwright alone types while a closing sheet holds the focus. */
+export function field(page: Page, name: string | RegExp) {
+  const find = () => page.getByRole('textbox', { name, exact: true });
+  async function fill(value: string) {
+    await find().click({ trial: true });
+    await find().fill(value);
+  }
+  return Object.assign(find(), { fill });
+}
+
 /** Text on the screen in front; covered screens stay in the page. */
 export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();

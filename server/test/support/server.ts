@@ -4,6 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/config';
 import { connectDatabase, type Db } from '../../src/db/database';
+import { isPoolClosed } from '../../src/db/failures';
 import { Refusal } from '../../src/http/errors';
 import type { App } from '../../src/http/routes';
 import type { Mail } from '../../src/mail/mailer';
@@ -67,7 +68,12 @@ export async function startServer(
     checkReplies(front);
     // The server's own log leaves out error messages, which may quote what a person typed.
     front.addHook('onError', async (_request, _reply, error) => {
-      if (!(error instanceof Refusal) && !error.statusCode && config.logLevel !== 'silent')
+      if (
+        !(error instanceof Refusal) &&
+        !error.statusCode &&
+        !isPoolClosed(error) &&
+        config.logLevel !== 'silent'
+      )
         console.error(error);
     });
     inFront?.(front);

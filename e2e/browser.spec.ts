@@ -1,6 +1,6 @@
 import { button, expect, field, test, text } from './support/test';
 
-test("a desktop shows a splash, then a phone's column, and its Back button closes a screen", async ({
+test("a desktop shows a splash, then a phone's column, and its Back button closes one thing at a time", async ({
   phone,
   server,
 }) => {
@@ -13,20 +13,31 @@ test("a desktop shows a splash, then a phone's column, and its Back button close
   await page.reload();
   expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 360, width: 560 });
 
+  const untilOpen = (count) => page.waitForFunction((depth) => (history.state?.depth ?? 0) === depth, count);
+  const back = (open) => untilOpen(open).then(() => page.goBack());
+
   await button(page, 'Settings').click();
   await button(page, 'Blocked people').click();
   await expect(page.getByRole('heading', { name: 'Blocked people' })).toBeVisible();
-  await page.goBack();
+  await back(2);
   await expect(button(page, 'Edit Profile')).toBeVisible();
-  await page.goBack();
+  await back(1);
 
   await button(page, 'Add show').click();
   await field(page, 'Artist').fill('Low');
-  await page.goBack();
+  await button(page, 'Pick the start time').click();
+  await back(2);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await back(1);
   await button(page, 'Keep Editing').click();
   await expect(field(page, 'Artist')).toHaveValue('Low');
-  await page.goBack();
+  await back(1);
   await button(page, 'Discard').click();
   await expect(text(page, /^No shows in Berlin/)).toBeVisible();
-  expect(page.url()).toBe(`${server.url}/app/`);
+
+  await button(page, 'Settings').click();
+  await untilOpen(1);
+  await page.reload();
+  await back(0);
+  expect(page.url()).toBe('about:blank');
 });

@@ -25,7 +25,7 @@ export function App() {
     };
   }, [store, restored, stop]);
 
-  // Before the navigator's effects, which in a browser take the link out of the address.
+  // Before any screen's effects, so that a browser's history never copies the link in the address.
   useLayoutEffect(() => (ready ? keepOpenedLinks(store) : undefined), [ready, store]);
 
   if (!ready || !fontsReady) return null;

@@ -1,12 +1,15 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { askBeforeUnload } from '../services/adapters/backButton';
 import { AskSheet } from './ui';
 
 /** Asks before a form with unsaved text is left. Once `exit` is set, it stands aside and calls it. */
 export function LeaveGuard({ unsaved, exit }: { unsaved: boolean; exit?: () => void }) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
-  usePreventRemove(unsaved && !exit, ({ data }) => setHeld(data.action));
+  const guarding = unsaved && !exit;
+  usePreventRemove(guarding, ({ data }) => setHeld(data.action));
+  useEffect(() => (guarding ? askBeforeUnload() : undefined), [guarding]);
   useEffect(() => void exit?.(), [exit]);
   return (
     <AskSheet

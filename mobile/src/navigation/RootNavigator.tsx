@@ -10,7 +10,6 @@ import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
 import { navigationTheme } from '../theme/libraries';
-import { BROWSER_HISTORY } from './browserHistory';
 import './coveredLayout';
 import { Guarded } from './Guarded';
 import type { StackParams, TabProps } from './params';
@@ -39,7 +38,6 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={container}
-      linking={BROWSER_HISTORY}
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: () => APP_NAME }}
       onReady={noteTabs}

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Press, Text } from '../components/ui';
+import { useBrowserBack } from '../hooks/useBackButton';
 import { useUnreadInAll } from '../hooks/useUnread';
 import { useTheme } from '../theme';
 import { counted } from '../utils/words';
@@ -17,6 +18,7 @@ export const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colours } = useTheme();
   const unread = useUnreadInAll();
+  useBrowserBack(state.index > 0, () => navigation.navigate('Shows'));
   return (
     <View
       role="tablist"

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../../hooks/useBackButton';
 import { useTheme, WIDEST } from '../../theme';
 import { SheetLayer, useCovered } from './layers';
 import { WindowLayer } from './WindowLayer';
@@ -28,6 +29,7 @@ export function Overlay({ visible, title, onClose, onHidden, children }: Overlay
   // A link can open another screen over this one, and the sheet then waits for its own to return.
   const covered = useCovered();
   const shown = visible && !covered;
+  useBrowserBack(shown, onClose);
   const [onScreen, setOnScreen] = useState(shown);
   if (shown && !onScreen) setOnScreen(true);
 

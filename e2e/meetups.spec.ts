@@ -41,6 +41,9 @@ test('acceptance 10: a meetup needs valid times, goes in the calendar, and its l
   await expect(text(page, 'The end must be after the start.')).toBeInViewport();
   await field(page, 'Title').fill('');
   await expect(text(page, 'Give the meetup a title.')).toBeInViewport();
+  await field(page, 'Title').fill('One');
+  await button(page, 'Create Meetup').click();
+  await expect(text(page, 'The end must be after the start.')).toBeInViewport();
   await page.setViewportSize(PHONE.viewport);
   expect(await onlyMeetup(ana)).toBeUndefined();
 

@@ -56,7 +56,7 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
   const now = useNow();
   const [initial] = useState(() => valuesOf(editing));
   const form = useForm({ resolver: zodResolver(ShowInput), defaultValues: initial });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting, submitCount } = form.formState;
   const [startsAt, endsAt] = useWatch({ control: form.control, name: ['startsAt', 'endsAt'] });
   const dating = useEndDating(startsAt, endsAt ?? '');
   const [venue, setVenue] = useState<Place | undefined>(
@@ -104,6 +104,7 @@ export function ShowFormScreen({ editing, attended, city, onShow, onPeek, onClos
   const invalid = Object.keys(errors).length > 0;
   return (
     <Screen
+      tries={submitCount}
       title={editing ? 'Edit show' : attended ? 'Add a past show' : 'Add a show'}
       subtitle={editing ? 'Everyone going sees the change.' : 'Every fan in its city will see it.'}
       onClose={onClose}

@@ -120,7 +120,13 @@ export function MeetupForm({ title, draft, editing, show, onSaved, onClose }: Me
     </>
   );
   return (
-    <Screen title={title} subtitle={show?.artist} onClose={onClose} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={show?.artist}
+      onClose={onClose}
+      tries={formState.submitCount}
+      footer={footer}
+    >
       {offered && <ShowOffer show={offered} taken={Boolean(ticked)} onToggle={() => toggleShow(offered)} />}
       <FormField control={control} name="title" label="Title" placeholder="Drinks before the show" />
       <Section title="Where">

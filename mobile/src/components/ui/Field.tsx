@@ -5,7 +5,7 @@ import { enlarged } from '../../theme/textScale';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Press } from './Press';
-import { RevealError } from './scrolling';
+import { FormTries, RevealError } from './scrolling';
 import { Text } from './Text';
 
 const SHORT_PLACEHOLDER = 12;
@@ -13,9 +13,10 @@ const SHORT_PLACEHOLDER = 12;
 /** An error beside its field or form, spoken and scrolled to when it appears. */
 export function ErrorText({ children }: { children?: string }) {
   const reveal = use(RevealError);
+  const tries = use(FormTries);
   const appear = useCallback((view: View | null) => void (view && reveal?.(view)), [reveal]);
   return children ? (
-    <View ref={appear} collapsable={false}>
+    <View key={tries} ref={appear} collapsable={false}>
       <Text variant="small" colour="danger" role="alert">
         {children}
       </Text>

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { IconButton, Spinner } from './Button';
-import { Footer, FormScroll } from './scrolling';
+import { Footer, FormScroll, FormTries } from './scrolling';
 import { Text } from './Text';
 import { BAR_GROWTH, Title, Untitled } from './Title';
 
@@ -25,6 +25,8 @@ interface ScreenProps {
   busy?: boolean;
   /** False when the body is a list or a map, which brings its own scrolling and gutters. */
   scroll?: boolean;
+  /** A long form's submit count, so that each refused try leads back to the first error. */
+  tries?: number;
   /** Stays in view under the body, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,6 +40,7 @@ export function Screen({
   actions,
   busy,
   scroll = true,
+  tries = 0,
   footer,
   children,
 }: ScreenProps) {
@@ -63,7 +66,13 @@ export function Screen({
         {title === undefined ? (
           <Untitled />
         ) : (
-          <View style={[styles.header, variant === 'title' && styles.largeHeader]}>
+          <View
+            style={[
+              styles.header,
+              variant === 'title' && styles.largeHeader,
+              Boolean(subtitle) && styles.twoLines,
+            ]}
+          >
             {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
             {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
             <View style={styles.fill}>
@@ -82,7 +91,9 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+          <FormScroll contentContainerStyle={styles.body}>
+            <FormTries value={tries}>{children}</FormTries>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -102,6 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
+  twoLines: { paddingTop: space.sm },
   largeHeader: {
     paddingLeft: space.gutter,
     paddingRight: space.md,

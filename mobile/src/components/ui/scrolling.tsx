@@ -17,6 +17,9 @@ const BENEATH = 120;
 /** Room over a field for its label. */
 const ABOVE = 28;
 
+/** How often the form has been submitted. Each try makes its errors appear again. */
+export const FormTries = createContext(0);
+
 /** What an error calls as it appears. */
 export const RevealError = createContext<((error: View) => void) | undefined>(undefined);
 

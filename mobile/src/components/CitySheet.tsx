@@ -45,7 +45,7 @@ export function CitySheet({ visible, title, onChoose, onClose }: CitySheetProps)
   }
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
+    <Sheet tall visible={visible} title={title} onClose={onClose}>
       <SearchField label="Search cities" value={text} onChangeText={setText} />
       <Button title="Use My Location" icon="locate" look="outlined" busy={locating} onPress={chooseNearest} />
       <ErrorText>{problem}</ErrorText>

@@ -63,7 +63,7 @@ export function ChatScreen({ connectionId, inView, onOpenPerson, onBack }: ChatS
       title={name}
       onBack={onBack}
       scroll={false}
-      busy={query.isFetching}
+      busy={query.isFetching && !query.isLoading}
       actions={
         person ? (
           <Press label={`About ${name}`} onPress={onOpenPerson}>

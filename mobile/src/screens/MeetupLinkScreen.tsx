@@ -32,7 +32,7 @@ export function MeetupLinkScreen({ slug, onFound, onBack }: MeetupLinkScreenProp
           action={{ title: 'Open the Page', onPress: () => openOutside(page) }}
         />
       ) : (
-        <Loaded query={query}>{() => <Skeleton />}</Loaded>
+        <Loaded query={query}>{() => <Skeleton count={3} height={104} />}</Loaded>
       )}
     </Screen>
   );

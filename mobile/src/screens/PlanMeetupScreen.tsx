@@ -23,7 +23,7 @@ interface Ways {
 function Waiting({ title, query, onClose }: { title: string; query: QueryState<unknown>; onClose(): void }) {
   return (
     <Screen title={title} onClose={onClose}>
-      <Loaded query={query}>{() => <Skeleton />}</Loaded>
+      <Loaded query={query}>{() => <Skeleton count={3} height={104} />}</Loaded>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function PulseScreen({ onConnect, onOpenMine, onOpenShow }: PulseScreenPr
   const now = useNow();
   const [reported, setReported] = useState<ReportTarget>();
   return (
-    <Screen title="Pulse" scroll={false} busy={query.isFetching}>
+    <Screen title="Pulse" scroll={false} busy={query.isFetching && !query.isLoading}>
       <PagedList
         query={query}
         data={itemsOf(query.currentData).filter(({ author }) => !hidden.has(author.id))}

@@ -19,29 +19,29 @@ interface EntryCardProps {
 
 /** One night on the timeline: its date on a rail, the show, and the people met there. */
 export function EntryCard({ entry: { show, people }, onOpenShow, onOpenPerson, onDelete }: EntryCardProps) {
-  const { colours } = useTheme();
+  const { colours, largeText } = useTheme();
   // The list reuses this card for other shows.
   const [expandedId, setExpandedId] = useState<string>();
   const shown = expandedId === show.id ? people : people.slice(0, PEOPLE_AT_FIRST);
   const day = calendarDay(show.startsAt);
   return (
-    <View style={styles.entry}>
-      <View aria-hidden style={styles.rail}>
+    <View style={!largeText && styles.entry}>
+      <View aria-hidden style={largeText ? styles.dateAbove : styles.rail}>
         <Text variant="subheading" colour="accent">
           {format(day, 'd')}
         </Text>
         <Text variant="caption" colour="muted">
           {format(day, 'EEE')}
         </Text>
-        <View style={[styles.line, { backgroundColor: colours.divider }]} />
+        {!largeText && <View style={[styles.line, { backgroundColor: colours.divider }]} />}
       </View>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !largeText && styles.grow]}>
         <ShowArt artist={show.artist} aspect={6} style={styles.art} />
         <Inline gap="xs" style={styles.heading}>
           <Press
             label={`${show.artist}, ${show.venueName}, ${dayLabel(show.startsAt)}`}
             onPress={onOpenShow}
-            style={styles.show}
+            style={styles.grow}
           >
             <Text variant="subheading">{show.artist}</Text>
             <Text variant="small" colour="secondary">
@@ -93,9 +93,9 @@ export function EntryCard({ entry: { show, people }, onOpenShow, onOpenPerson, o
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: space.sm },
   rail: { alignItems: 'center', minWidth: 36, paddingTop: space.sm },
+  dateAbove: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   line: { flex: 1, width: 2, marginTop: space.sm, borderRadius: 1 },
   card: {
-    flex: 1,
     minWidth: 0,
     marginBottom: space.sm,
     padding: 0,
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   },
   art: { height: 48 },
   heading: { paddingLeft: 14, paddingRight: 4 },
-  show: { flex: 1 },
+  grow: { flex: 1 },
   people: { paddingHorizontal: 14 },
   faces: { gap: 6 },
   name: { minWidth: 0 },

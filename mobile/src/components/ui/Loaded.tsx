@@ -17,7 +17,11 @@ interface LoadedProps<Data> {
 }
 
 /** Cached data whenever there is some; otherwise a skeleton or the failure, so a failed load never looks empty. */
-export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: LoadedProps<Data>) {
+export function Loaded<Data>({
+  query,
+  skeleton = <Skeleton count={3} height={104} />,
+  children,
+}: LoadedProps<Data>) {
   const failure = query.error ? asFailure(query.error) : undefined;
   if (failure?.status === 404)
     return <EmptyState icon="help-circle-outline" message={failure.message} failed />;

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
 import { Button, Spinner } from './Button';
 import { Loaded, type QueryState } from './Loaded';
+import { Skeleton } from './Skeleton';
 
 interface PagedQuery extends QueryState<unknown> {
   hasNextPage?: boolean;
@@ -21,7 +22,7 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
 export function PagedList<Item>({
   query,
   empty,
-  skeleton,
+  skeleton = <Skeleton />,
   contentContainerStyle,
   ...props
 }: PagedListProps<Item>) {

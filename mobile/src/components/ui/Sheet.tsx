@@ -10,7 +10,13 @@ import { Footer, FormScroll } from './scrolling';
 import { SheetGrip } from './SheetGrip';
 import { BAR_GROWTH, Title } from './Title';
 
-export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?: ReactNode }) {
+interface SheetProps extends OverlayProps {
+  footer?: ReactNode;
+  /** Full height, so that a search field stays put while its results come and go. */
+  tall?: boolean;
+}
+
+export function Sheet({ footer, tall, children, ...overlay }: SheetProps) {
   const { colours } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -22,7 +28,13 @@ export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?
         keyboardVerticalOffset={-bottom}
         style={[styles.dock, { paddingTop: top + space.lg }]}
       >
-        <View style={[styles.sheet, { backgroundColor: colours.sheet, paddingBottom: bottom + space.sm }]}>
+        <View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            { backgroundColor: colours.sheet, paddingBottom: bottom + space.sm },
+          ]}
+        >
           <SheetGrip onClose={overlay.onClose}>
             <Inline style={styles.header}>
               <Title variant="subheading" maxFontSizeMultiplier={BAR_GROWTH} style={styles.title}>
@@ -46,6 +58,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },
+  tall: { flexGrow: 1 },
   header: { paddingLeft: space.gutter, paddingRight: space.sm },
   title: { flex: 1, minWidth: 0 },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },

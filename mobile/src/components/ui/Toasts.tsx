@@ -11,7 +11,15 @@ const MAX_SHOWN = 4;
 const UNDER_THE_HEADER = 72;
 const readingTime = (message: string) => 2500 + message.length * 40;
 
-function Passing({ toast: { message, tone }, onRead }: { toast: Toast; onRead(): void }) {
+function Passing({
+  toast: { message, tone },
+  high,
+  onRead,
+}: {
+  toast: Toast;
+  high: boolean;
+  onRead(): void;
+}) {
   const { colours } = useTheme();
   const leave = useEffectEvent(onRead);
   useEffect(() => {
@@ -19,7 +27,13 @@ function Passing({ toast: { message, tone }, onRead }: { toast: Toast; onRead():
     return () => clearTimeout(timer);
   }, [message]);
   return (
-    <Entrance style={[styles.toast, { backgroundColor: colours.card, borderColor: colours[tone] }]}>
+    <Entrance
+      style={[
+        styles.toast,
+        high && styles.overHeader,
+        { backgroundColor: colours.card, borderColor: colours[tone] },
+      ]}
+    >
       <Text variant="smallLabel">{message}</Text>
     </Entrance>
   );
@@ -48,6 +62,7 @@ export function Toasts() {
         <Passing
           key={toast.id}
           toast={toast}
+          high={high}
           onRead={() => setShown((all) => all.filter((other) => other !== toast))}
         />
       ))}
@@ -57,6 +72,8 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: space.md, right: space.md, gap: space.xs, pointerEvents: 'none' },
+  // Covers the title whole, where a shorter one would cut through it.
+  overHeader: { minHeight: UNDER_THE_HEADER - 2 * space.xs, justifyContent: 'center' },
   toast: {
     paddingHorizontal: 14,
     paddingVertical: 12,

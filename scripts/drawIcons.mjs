@@ -1,7 +1,7 @@
 /** Draws the app's icons and splash screens from its mark: `npm run icons`. */
 import sharp from 'sharp';
+import { markSvg } from '../core/src/mark.ts';
 import { palettes } from '../core/src/palette.ts';
-import { markSvg } from './markSvg.mjs';
 
 function draw(name, { span, colours = palettes.dark, ground, pixels = 1024 }) {
   const picture = sharp(Buffer.from(markSvg({ span, colours, pixels })));

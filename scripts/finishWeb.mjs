@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import zlib from 'node:zlib';
+import { markSvg } from '../core/src/mark.ts';
 import { palettes } from '../core/src/palette.ts';
-import { markSvg } from './markSvg.mjs';
 import { filesIn, fingerprint } from './steps.mjs';
 
 const FOLDER = 'mobile/dist/web';

@@ -103,7 +103,6 @@ export const buildWeb = () =>
         'package-lock.json',
         'core/src',
         'scripts/finishWeb.mjs',
-        'scripts/markSvg.mjs',
         'scripts/trimFonts.mjs',
         ...APP_INPUTS.map((name) => `mobile/${name}`),
       ],

@@ -10,6 +10,7 @@ export * from './events';
 export * from './fold';
 export * from './geo';
 export * from './http';
+export * from './mark';
 export * from './meetups';
 export * from './moderation';
 export * from './palette';

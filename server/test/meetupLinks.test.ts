@@ -46,6 +46,7 @@ test("a scraper reads the title, the spot's time and the card from a server in a
 test('the page dates an end on another day, and leads a visitor to the spot', async () => {
   const page = await ok(server.get((await planMeetup(host, [], { endsAt: '2041-07-06T20:00' })).shareUrl));
   expect(page).toContain('21:00 – Sat 6 Jul, 20:00');
+  expect(page).toContain(`href="${server.url}/app/">Get the app`);
   expect(page).toContain(
     'href="https://www.google.com/maps/dir/?api=1&amp;destination=52.511,13.443" rel="noreferrer"',
   );

@@ -1,6 +1,6 @@
+import { MARK } from '@music-social/core';
 import { View } from 'react-native';
 import { useTheme } from '../theme';
-import { MARK } from '../theme/mark';
 
 const SCALE = 0.5;
 

@@ -1,5 +1,5 @@
 /** Public pages: server-rendered, with no script, and every value escaped unless a template says otherwise. */
-import { APP_NAME, type Palette, palettes } from '@music-social/core';
+import { APP_NAME, markSvg, type Palette, palettes } from '@music-social/core';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
 import { VIEWS_DIR } from '../paths';
@@ -11,7 +11,12 @@ const variables = (palette: Palette) =>
     .map(([role, colour]) => `--${role}:${colour}`)
     .join(';');
 
-const site = { name: APP_NAME, light: variables(palettes.light), dark: variables(palettes.dark) };
+const site = {
+  name: APP_NAME,
+  mark: markSvg({ span: 1, pixels: 36, colours: { accent: 'var(--accent)', text: 'var(--text)' } }),
+  light: variables(palettes.light),
+  dark: variables(palettes.dark),
+};
 
 interface PageHead {
   title: string;

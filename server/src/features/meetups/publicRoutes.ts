@@ -14,7 +14,7 @@ const CARD_CACHE_BYTES = 32 * 1024 * 1024;
 const config = { access: 'public', page: true } as const;
 const params = z.object({ slug: z.string() });
 
-export const publicMeetupRoutes: Routes = (app, { db, config: { publicUrl } }) => {
+export const publicMeetupRoutes: Routes = (app, { db, config: { publicUrl, installUrl } }) => {
   // Requests that arrive together share one drawing. The fonts load with the first card, not at start.
   const cards = new LRUCache<string, Buffer, CardContent>({
     maxSize: CARD_CACHE_BYTES,
@@ -46,6 +46,7 @@ export const publicMeetupRoutes: Routes = (app, { db, config: { publicUrl } }) =
         cancelled,
         directionsUrl: directionsUrl(meetup),
         appUrl: `${APP_SCHEME}://m/${slug}`,
+        installUrl,
         calendarUrl: calendarUrl(publicUrl, slug),
       });
     },

@@ -1,10 +1,11 @@
 /** Deleting an account. Most of it is the tables' own cascades; this adds what no cascade can express. */
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database';
 import { inTransaction } from '../../db/statements';
 import type { Services } from '../../services';
 import { announce, announceGone } from '../meetups/announce';
-import { membersOf, wholeMeetups } from '../meetups/queries';
+import { wholeMeetups } from '../meetups/queries';
 import { keepSuspension } from '../moderation/suspendedEmails';
 
 /** In the order that other writers lock. From here on nobody can connect with, write to or invite them. */
@@ -26,6 +27,26 @@ async function lockEverything(trx: Db, userId: string) {
     .forUpdate()
     .execute();
 }
+
+/** Their connections, the meetups that they host, and those that they are invited to. */
+const findTies = (trx: Db, userId: string) =>
+  trx
+    .selectNoFrom([
+      jsonArrayFrom(
+        trx.selectFrom('edges').select(['peer_id', 'connection_id']).where('member_id', '=', userId),
+      ).as('edges'),
+      jsonArrayFrom(
+        trx
+          .selectFrom('meetups')
+          .select([
+            'id',
+            sql<string[]>`array(select user_id from meetup_invites where meetup_id = id)`.as('guestIds'),
+          ])
+          .where('creator_id', '=', userId),
+      ).as('hosted'),
+      sql<string[]>`array(select meetup_id from meetup_invites where user_id = ${userId})`.as('leftIds'),
+    ])
+    .executeTakeFirstOrThrow();
 
 /** A connection outlives the account only as a chat that the other side can read today. */
 async function reduceConnectionsToChats(trx: Db, userId: string) {
@@ -56,18 +77,7 @@ async function erase(trx: Db, id: string) {
     .executeTakeFirst();
   if (!account) return undefined;
   await lockEverything(trx, id);
-
-  const edges = await trx
-    .selectFrom('edges')
-    .select(['peer_id', 'connection_id'])
-    .where('member_id', '=', id)
-    .execute();
-  const hosted = await wholeMeetups(trx).where('m.creator_id', '=', id).execute();
-  const invitations = await trx
-    .selectFrom('meetup_invites')
-    .select('meetup_id')
-    .where('user_id', '=', id)
-    .execute();
+  const { edges, hosted, leftIds } = await findTies(trx, id);
 
   if (account.suspended_at) await keepSuspension(trx, id, account.email);
   await reduceConnectionsToChats(trx, id);
@@ -76,7 +86,6 @@ async function erase(trx: Db, id: string) {
   await forgetAddress(trx, account.email);
   await trx.deleteFrom('accounts').where('id', '=', id).execute();
 
-  const leftIds = invitations.map(({ meetup_id }) => meetup_id);
   const left = leftIds.length
     ? await wholeMeetups(trx)
         .where(sql<boolean>`m.id = any(${leftIds})`)
@@ -92,6 +101,6 @@ export async function deleteAccount(services: Services, id: string): Promise<voi
   events.endStreams(id);
   for (const { peer_id, connection_id } of erased.edges)
     events.publish([peer_id], 'connectionEnded', { id: connection_id, personId: id });
-  for (const meetup of erased.hosted) announceGone(services, meetup.id, membersOf(meetup));
+  for (const meetup of erased.hosted) announceGone(services, meetup.id, meetup.guestIds);
   for (const meetup of erased.left) announce(services, meetup, 'updated');
 }

@@ -1,7 +1,7 @@
 /** Stream events. Each member is sent their own view of a meetup. Call these after the commit. */
 import type { MeetupChange } from '@music-social/core';
 import type { Services } from '../../services';
-import { guestsSeenBy, membersOf, seenBy, type WholeMeetup } from './queries';
+import { guestsSeenBy, membersOf, viewsOf, type WholeMeetup } from './queries';
 
 export function announce(
   { events, config }: Services,
@@ -9,11 +9,12 @@ export function announce(
   change: MeetupChange,
   newGuestIds: readonly string[] = [],
 ): void {
+  const viewFor = viewsOf(whole, config.publicUrl);
   for (const memberId of membersOf(whole)) {
     events.publish([memberId], 'meetup', {
       id: whole.id,
       change: newGuestIds.includes(memberId) ? 'invited' : change,
-      meetup: seenBy(whole, memberId, config.publicUrl),
+      meetup: viewFor(memberId),
     });
   }
 }

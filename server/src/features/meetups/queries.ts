@@ -51,9 +51,9 @@ export function guestsSeenBy({ guests }: WholeMeetup, memberId: string): Guest[]
   return guests.filter((guest) => !blocked.has(guest.person.id) && !guest.blocked.includes(memberId));
 }
 
-export function seenBy(meetup: WholeMeetup, memberId: string, publicUrl: string): Meetup {
-  const own = meetup.guests.find(({ person }) => person.id === memberId);
-  return {
+/** Works out once what is the same for everyone, since zoned times are slow to write. */
+export function viewsOf(meetup: WholeMeetup, publicUrl: string): (memberId: string) => Meetup {
+  const shared = {
     id: meetup.id,
     title: meetup.title,
     lat: meetup.lat,
@@ -69,11 +69,20 @@ export function seenBy(meetup: WholeMeetup, memberId: string, publicUrl: string)
     shareUrl: shareUrl(publicUrl, meetup.share_slug),
     calendarUrl: calendarUrl(publicUrl, meetup.share_slug),
     creator: meetup.creator,
-    invites: guestsSeenBy(meetup, memberId).map(({ person, rsvp }) => ({ person, rsvp })),
-    myRsvp: own?.rsvp ?? null,
-    blockedPersonInvited: Boolean(own?.blocked.length),
+  };
+  return (memberId) => {
+    const own = meetup.guests.find(({ person }) => person.id === memberId);
+    return {
+      ...shared,
+      invites: guestsSeenBy(meetup, memberId).map(({ person, rsvp }) => ({ person, rsvp })),
+      myRsvp: own?.rsvp ?? null,
+      blockedPersonInvited: Boolean(own?.blocked.length),
+    };
   };
 }
+
+export const seenBy = (meetup: WholeMeetup, memberId: string, publicUrl: string) =>
+  viewsOf(meetup, publicUrl)(memberId);
 
 const involves = (memberId: string) => sql<boolean>`m.id in (
   select id from meetups where creator_id = ${memberId}

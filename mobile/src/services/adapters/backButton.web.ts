@@ -1,41 +1,35 @@
-/** Makes a browser's Back work as Android's does. Each taker has one entry in the history, at the same address. */
+/**
+ * Makes a browser's Back work as Android's does, with at least one history entry for each taker.
+ * Spare entries stay, because rewinding them could cancel a reload or a link that was just followed.
+ */
 import type * as Native from './backButton';
 
 let takers: { onBack(): void }[] = [];
-let rewinding = false;
-let timer: ReturnType<typeof setTimeout> | undefined;
 
 const depth = (): number => history.state?.depth ?? 0;
+let lastDepth = depth();
 
-function matchHistory() {
-  if (rewinding) return;
+function addEntries() {
   while (depth() < takers.length) history.pushState({ depth: depth() + 1 }, '');
-  rewinding = depth() > takers.length;
-  if (rewinding) history.go(takers.length - depth());
-}
-
-// One tap may close a sheet and open a screen, which should leave the history as it is.
-function matchSoon() {
-  clearTimeout(timer);
-  timer = setTimeout(matchHistory, 50);
+  lastDepth = depth();
 }
 
 addEventListener('popstate', () => {
-  if (!rewinding && depth() < takers.length) takers.at(-1)?.onBack();
-  rewinding = false;
-  matchSoon();
+  const wentBack = depth() < lastDepth;
+  lastDepth = depth();
+  if (!wentBack) return;
+  const taker = takers.at(-1);
+  if (!taker) return history.go(-depth() - 1);
+  taker.onBack();
+  // One that stays, to ask about unsaved text, needs its entry back.
+  setTimeout(addEntries, 50);
 });
-// A reload starts from the first tab, so the entries from before it go.
-matchSoon();
 
 export const takeBackButton: typeof Native.takeBackButton = (onBack) => {
   const taker = { onBack };
   takers.push(taker);
-  if (depth() < takers.length) matchHistory();
-  return () => {
-    takers = takers.filter((other) => other !== taker);
-    matchSoon();
-  };
+  addEntries();
+  return () => void (takers = takers.filter((other) => other !== taker));
 };
 
 export const askBeforeUnload: typeof Native.askBeforeUnload = () => {

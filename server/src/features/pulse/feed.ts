@@ -3,13 +3,18 @@ import { POSTS_PER_PAGE } from '@music-social/core';
 import { prepared } from '../../db/prepared';
 import { writeCursor } from '../../http/paging';
 
-/** Builds a Post from `posts p` and its author, `users u`. */
-export const POST_JSON = /* sql */ `json_build_object(
-  'id', p.id, 'author', person_json(u), 'kind', p.kind, 'body', p.body, 'artist', p.artist,
-  'track', p.track, 'showId', p.show_id,
-  'show', case when p.show_id is not null then (
+const jsonOf = (value: string) => `coalesce(to_json(${value}), 'null')`;
+
+/** A Post's JSON as text, from `posts p` and its author's JSON. json_build_object is slower. */
+const postText = (author: string) => /* sql */ `concat(
+  '{"id":"', p.id, '","author":', ${author}, ',"kind":"', p.kind, '","body":', ${jsonOf('p.body')},
+  ',"artist":', ${jsonOf('p.artist')}, ',"track":', ${jsonOf('p.track')}, ',"showId":', ${jsonOf('p.show_id')},
+  ',"show":', case when p.show_id is null then 'null' else (
     select met_show_json(s, v) from shows s join venues v on v.id = s.venue_id where s.id = p.show_id) end,
-  'createdAt', utc_text(p.created_at))`;
+  ',"createdAt":"', utc_text(p.created_at), '"}')`;
+
+/** Builds a Post from `posts p` and its author, `users u`. */
+export const POST_JSON = `${postText('person_json(u)')}::json`;
 
 type Key = [time: string, id: string];
 
@@ -27,23 +32,28 @@ const LOOK_AHEAD = POSTS_PER_PAGE + 1;
 /** Up to this many connections, reading a page from each is quicker than first finding the latest authors. */
 const FEW_PEERS = 2 * LOOK_AHEAD;
 
-const keysBy = (author: string) => /* sql */ `
-  select author_id, created_at, id from posts
-  where author_id = ${author} and (created_at, id) < ($2::timestamptz, $3::uuid)`;
+const postsBy = (author: string, columns = '*') => /* sql */ `
+  select ${columns} from posts where author_id = ${author} and (created_at, id) < ($2::timestamptz, $3::uuid)`;
 
-const newest = (count: number) => `order by created_at desc, id desc limit ${count}`;
+/** These come from the index alone. */
+const keysBy = (author: string) => postsBy(author, 'author_id, created_at, id');
 
-// `between` keeps the lookup in the index whose pages have just been read, and out of the primary key's.
-const POST_AT_KEY = /* sql */ `(
-  select ${POST_JSON} from posts p join users u on u.id = p.author_id
-  where p.author_id = key.author_id and p.created_at = key.created_at and p.id between key.id and key.id)`;
+const newest = (count: number | string) => `order by created_at desc, id desc limit ${count}`;
 
-/** Turns the sort keys of a page and one more, in order, into a PageRow. */
+/**
+ * Turns the sort keys of a page and one more into a PageRow. An author's share of a page is their newest posts,
+ * so each author costs one index probe and one profile.
+ */
 const pageOf = (keys: string) => /* sql */ `
-  select concat('[', array_to_string((array_agg(${POST_AT_KEY}))[:${POSTS_PER_PAGE}], ','), ']') as items,
+  select concat('[', array_to_string((array_agg(${postText('author')}))[:${POSTS_PER_PAGE}], ','), ']') as items,
     case when count(*) = ${LOOK_AHEAD} then json_build_array(
       utc_text((array_agg(created_at))[${POSTS_PER_PAGE}]), (array_agg(id))[${POSTS_PER_PAGE}]) end as next
-  from (${keys} ${newest(LOOK_AHEAD)}) key`;
+  from (
+    select theirs.*, author from (
+      select author_id, count(*), (select person_json(u) from users u where u.id = author_id) as author
+      from (${keys} ${newest(LOOK_AHEAD)}) page group by 1
+    ) share, lateral (${postsBy('share.author_id')} ${newest('share.count')}) theirs
+    order by created_at desc, id desc) p`;
 
 /**
  * Only the 31 connections who posted last can be on the page, and nothing older than the newest post of

@@ -31,6 +31,10 @@ describe('a scan', () => {
     const bens = await ok(ben.get(`/connections/${reply.body.id}`));
     expect(bens).toMatchObject({ person: { id: ana.id }, shows, note: null, unseen: true });
     expect(await stream.next('connection')).toEqual(bens);
+    // Events arrive in order, so nothing else came of the scan.
+    await ok(ana.post('/posts', { kind: 'text', body: 'Next' }));
+    await stream.next('post');
+    expect(stream.heard()).toEqual([]);
     expect([await statusAt(ana, show), await statusAt(ben, show)]).toEqual(['attended', null]);
     expect(await itemsOf(ben, '/journal')).toMatchObject([
       { show: { id: show.id }, people: [{ id: ana.id }] },
